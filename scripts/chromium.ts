@@ -1,0 +1,19 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Launches the installed browser: CHROMIUM_PATH, or the first of EXECUTABLE_NAMES on PATH. */
+export function getChromiumLaunchOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(
+      (path) => path !== null,
+    );
+  if (executablePath === undefined) {
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH; install Chromium or set CHROMIUM_PATH`,
+    );
+  }
+  return { executablePath, args: ['--disable-background-networking', '--disable-quic'] };
+}
