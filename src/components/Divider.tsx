@@ -1,0 +1,10 @@
+import { View } from 'react-native';
+import { createStylesHook } from '../context/ThemeContext';
+
+export function Divider() {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = createStylesHook((palette) => ({
+  divider: { height: 1, backgroundColor: palette.divider },
+}));

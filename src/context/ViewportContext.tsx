@@ -1,0 +1,30 @@
+import { createContext, type PropsWithChildren, useState } from 'react';
+import { Dimensions, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { useRequiredContext } from './useRequiredContext';
+
+export interface Viewport {
+  width: number;
+  height: number;
+}
+
+const ViewportContext = createContext<Viewport | null>(null);
+
+/** Measures the area that screens can use, which is less than the window while a notice shows. */
+export function ViewportProvider({ children }: PropsWithChildren) {
+  const [viewport, setViewport] = useState<Viewport>(() => Dimensions.get('window'));
+  const handleLayout = ({ nativeEvent }: LayoutChangeEvent) => {
+    const { width, height } = nativeEvent.layout;
+    if (width !== viewport.width || height !== viewport.height) setViewport({ width, height });
+  };
+  return (
+    <View style={styles.container} onLayout={handleLayout} testID="viewport">
+      <ViewportContext value={viewport}>{children}</ViewportContext>
+    </View>
+  );
+}
+
+export function useViewport(): Viewport {
+  return useRequiredContext(ViewportContext, 'ViewportContext');
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

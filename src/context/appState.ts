@@ -1,0 +1,16 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { AppData } from '../domain/appData';
+import type { Session } from '../domain/schemas';
+
+export interface AppState {
+  isLoaded: boolean;
+  data: AppData;
+  /** The workout in progress. */
+  session: Session | null;
+  /** The workout whose Result opens when its session ends. */
+  finishedWorkoutId: string | null;
+  hasReadError: boolean;
+  hasWriteError: boolean;
+}
+
+export type StateStore = StoreApi<AppState>;

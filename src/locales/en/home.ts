@@ -1,0 +1,20 @@
+export const home = {
+  greeting: 'Ready, {{nickname}}?',
+  todaysRace: 'Today’s race',
+  duration: '20 minutes',
+  setTarget: 'Set target',
+  setNewTarget: 'Set a new target',
+  targetBeaten: 'target beaten',
+  yourBest: 'your best',
+  noBest: 'no score yet',
+  roundsToBeat: 'rounds to beat',
+  lastWorkout: 'Last workout',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  dayTrained: '{{day}}: trained',
+  dayNotTrained: '{{day}}: no workout',
+  firstRace: {
+    title: 'Your first race',
+    message: 'Do as many rounds as you can in 20 minutes. {{rounds}} rounds win.',
+  },
+};

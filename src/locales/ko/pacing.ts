@@ -1,0 +1,3 @@
+import type { pacing as english } from '../en/pacing';
+
+export const pacing: typeof english = {};

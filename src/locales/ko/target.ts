@@ -1,0 +1,3 @@
+import type { target as english } from '../en/target';
+
+export const target: typeof english = {};
