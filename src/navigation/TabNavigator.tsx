@@ -1,0 +1,31 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { AchievementsScreen } from '../screens/Achievements/AchievementsScreen';
+import { HistoryScreen } from '../screens/History/HistoryScreen';
+import { HomeScreen } from '../screens/Home/HomeScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { StatsScreen } from '../screens/Stats/StatsScreen';
+import type { TabParamList } from '../screens/routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      initialRouteName="Home"
+      backBehavior="initialRoute"
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="History" component={HistoryScreen} />
+      <Tabs.Screen name="Stats" component={StatsScreen} />
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Achievements" component={AchievementsScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}
