@@ -1,1 +1,9 @@
-export const countdown = {};
+export const countdown = {
+  title: 'Get to the bar',
+  startsIn_one: 'Starts in {{count}} second',
+  startsIn_other: 'Starts in {{count}} seconds',
+  best: 'best {{score}}',
+  noBest: 'no score yet',
+  winningPace: '{{pace}} a round wins',
+  safety: 'Train within your ability.\nStop if you feel pain or dizziness.',
+};

@@ -1,3 +1,48 @@
 import type { workout as english } from '../en/workout';
 
-export const workout: typeof english = {};
+export const workout: typeof english = {
+  rival: {
+    beast: 'vs 비스트 · {{rounds}}',
+    best: 'vs 최고 기록 · {{rounds}}',
+    target: 'vs 나의 목표 · {{rounds}}',
+  },
+  clutch: '클러치 타임',
+  timeLeft: '{{minutes}}분 {{seconds}}초 남음',
+  addRound: '+ 라운드',
+  addRoundLabel: '라운드 추가. 현재 {{score}}',
+  addMovementLabel: '{{movement}} 추가',
+  movementDoneLabel: '{{movement}}: 완료',
+  undo: '되돌리기',
+  pause: '일시정지',
+  resume: '계속하기',
+  paused: '일시정지 중',
+  endEarly: '중도 종료',
+  endDialog: {
+    title: '운동을 여기서 끝낼까요?',
+    message: '지금까지의 라운드는 저장되지만, 결과는 추격이 되고 최고 기록에는 반영되지 않아요.',
+    confirm: '운동 끝내기',
+    cancel: '계속 운동하기',
+  },
+  gap: { ahead: '+{{rounds}} 앞서요', level: '동률', behind: '−{{rounds}} 뒤처져요' },
+  onPaceFor: '이 페이스면',
+  toWin: '승리까지',
+  moreReps_one: '{{count}}회 더',
+  moreReps_other: '{{count}}회 더',
+  rivalBeaten: '라이벌 추월',
+  keepGoing: '끝까지 가요',
+  lastRound: '직전 라운드 {{duration}}',
+  firstRound: '첫 라운드',
+  rivalRound: {
+    upcoming: '라이벌 {{round}}라운드 완료까지 {{duration}}',
+    ended: '라이벌 {{round}}라운드 {{duration}} 전 완료',
+    none: '라이벌은 {{rounds}}라운드까지',
+  },
+  record: {
+    ahead: '{{round}}라운드: 최고 기록보다 {{seconds}}초 빨라요',
+    level: '{{round}}라운드: 최고 기록과 같아요',
+    behind: '{{round}}라운드: 최고 기록보다 {{seconds}}초 느려요',
+    beyond: '{{round}}라운드는 최고 기록을 넘는 라운드예요',
+    firstRound: '최고 기록의 1라운드: {{duration}}',
+    noRecord: '완주하면 최고 기록이 생겨요',
+  },
+};

@@ -1,5 +1,92 @@
-import { Screen } from '../../components/Screen';
+import clamp from 'lodash/clamp';
+import { useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Screen, useBottomPadding } from '../../components/Screen';
+import { useIsLargeText } from '../../context/AccessibilityContext';
+import { useViewport } from '../../context/ViewportContext';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useRival } from '../../hooks/useRival';
+import { MAX_CONTENT_WIDTH, spacing } from '../../theme/metrics';
+import type { RootScreenProps } from '../routes';
+import { Briefing } from './Briefing';
+import { CountdownRing } from './CountdownRing';
+import { VersusIntro } from './VersusIntro';
+import { useCountdown } from './useCountdown';
 
-export function CountdownScreen() {
-  return <Screen />;
+const MIN_RING_SIZE = 120;
+const MAX_RING_SIZE = 400;
+
+function getSizes(width: number, height: number, isLargeText: boolean) {
+  if (width > height) {
+    return {
+      avatarSize: clamp(height - 310, 44, 96),
+      ringSize: Math.min(height - 64, width * 0.4),
+    };
+  }
+  const isCompact = height < 760;
+  // The height of everything but the ring.
+  const reservedHeight = (isCompact ? 370 : 500) + (isLargeText ? 80 : 0);
+  return {
+    avatarSize: isCompact ? 56 : 84,
+    ringSize: clamp(Math.min(height - reservedHeight, width * 0.76), MIN_RING_SIZE, MAX_RING_SIZE),
+  };
 }
+
+export function CountdownScreen({ navigation }: RootScreenProps<'Countdown'>) {
+  const { t } = useTranslation();
+  const { width, height } = useViewport();
+  const { avatarSize, ringSize } = getSizes(width, height, useIsLargeText());
+  const bottomPadding = useBottomPadding();
+  const rival = useRival();
+  const { remainingSec, cancelCountdown } = useCountdown();
+  useKeepAwake();
+  // A back swipe removes the screen only after the gesture, by when the workout could have started.
+  useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+
+  const intro = <VersusIntro rival={rival} avatarSize={avatarSize} />;
+  const ring = <CountdownRing remainingSec={remainingSec} size={ringSize} />;
+  const briefing = <Briefing rivalRounds={rival.rounds} />;
+  const cancelButton = (
+    <Button label={t('common.cancel')} icon="close" maxScale={1.5} onPress={cancelCountdown} />
+  );
+
+  if (width > height) {
+    return (
+      <Screen isScrollable={false}>
+        <View style={[styles.landscape, { paddingBottom: bottomPadding }]}>
+          {ring}
+          <View style={styles.details}>
+            <ScrollView contentContainerStyle={styles.stack}>
+              {intro}
+              {briefing}
+            </ScrollView>
+            {cancelButton}
+          </View>
+        </View>
+      </Screen>
+    );
+  }
+  return (
+    <Screen footer={cancelButton}>
+      <View style={styles.stack}>
+        {intro}
+        {ring}
+        {briefing}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.sm },
+  landscape: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-evenly',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.lg,
+  },
+  details: { flex: 1, maxWidth: MAX_CONTENT_WIDTH, gap: spacing.sm },
+});

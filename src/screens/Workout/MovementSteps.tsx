@@ -1,0 +1,110 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { PressableScale } from '../../components/PressableScale';
+import { useAppActions } from '../../context/AppDataContext';
+import { createStylesHook } from '../../context/ThemeContext';
+import { type Movement, MOVEMENTS } from '../../domain/constants';
+import { summarizeTaps } from '../../domain/session';
+import { MIN_TARGET_SIZE, radii } from '../../theme/metrics';
+import { useSession } from './useSession';
+import { PRESS_RETENTION_OFFSET, useWorkoutLayout } from './workoutLayout';
+
+interface StepProps {
+  movement: Movement;
+  status: 'done' | 'next' | 'upcoming';
+}
+
+function StepFace({ movement, status }: StepProps) {
+  const { t } = useTranslation();
+  const { isCompact, zoom } = useWorkoutLayout();
+  const color = status === 'next' ? 'text' : 'textSecondary';
+  const repsSize = (isCompact ? 17 : 20) * zoom;
+  return (
+    <>
+      {status === 'done' ? (
+        <Icon name="checkmark" size={repsSize * 1.2} color="successText" />
+      ) : (
+        <AppText variant="display" size={repsSize} maxScale={1} color={color}>
+          {`+${movement.reps}`}
+        </AppText>
+      )}
+      <AppText variant="label" size={isCompact ? 12 : 13} color={color} numberOfLines={1}>
+        {t(`common.movement.${movement.id}`)}
+      </AppText>
+    </>
+  );
+}
+
+const InactiveStep = memo(function InactiveStep({ movement, status }: StepProps) {
+  const { t } = useTranslation();
+  const label = t(`common.movementReps.${movement.id}`);
+  return (
+    <View
+      accessible
+      aria-label={status === 'done' ? t('workout.movementDoneLabel', { movement: label }) : label}
+      style={useStyles().step}
+    >
+      <StepFace movement={movement} status={status} />
+    </View>
+  );
+});
+
+function NextStep({ movement }: { movement: Movement }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { logTap } = useAppActions();
+  const isPaused = useSession((session) => session.isPaused);
+  return (
+    <PressableScale
+      testID="workout-add-movement"
+      aria-label={t('workout.addMovementLabel', {
+        movement: t(`common.movementReps.${movement.id}`),
+      })}
+      disabled={isPaused}
+      pressRetentionOffset={PRESS_RETENTION_OFFSET}
+      onPress={() => logTap('movement')}
+      style={[styles.step, styles.nextStep]}
+    >
+      <StepFace movement={movement} status="next" />
+    </PressableScale>
+  );
+}
+
+export function MovementSteps() {
+  const styles = useStyles();
+  const { gap, isCompact, zoom } = useWorkoutLayout();
+  const nextIndex = useSession((session) => summarizeTaps(session.taps).movementIndex);
+  return (
+    <View style={[styles.row, { gap: gap * 0.7, minHeight: (isCompact ? 50 : 62) * zoom }]}>
+      {MOVEMENTS.map((movement, index) =>
+        index === nextIndex ? (
+          // One key for every position: the button moves instead of mounting again.
+          <NextStep key="next" movement={movement} />
+        ) : (
+          <InactiveStep
+            key={movement.id}
+            movement={movement}
+            status={index < nextIndex ? 'done' : 'upcoming'}
+          />
+        ),
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  row: { flexGrow: 1, flexDirection: 'row' },
+  step: {
+    flex: 1,
+    minWidth: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.button,
+    borderWidth: 2,
+    borderColor: palette.border,
+  },
+  nextStep: { borderColor: palette.accentText, backgroundColor: palette.accentTint },
+}));

@@ -1,0 +1,54 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppStore } from '../../context/AppDataContext';
+import { useServices } from '../../context/ServicesContext';
+import { getClockCue, getRoundCue, getUnclampedElapsedMs, hasLoggedRound } from '../../domain/cues';
+import { calculateGap } from '../../domain/gauge';
+import type { Session } from '../../domain/schemas';
+import { getElapsedSeconds, isClutch, summarizeTaps } from '../../domain/session';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useScoreLabel } from '../../hooks/useScoreLabel';
+import { formatGap, formatRecordComparison } from './gaugeTexts';
+import { useRecordRoundTimes } from './useRecordRoundTimes';
+
+/**
+ * Plays the session's sounds, haptics and announcements. It subscribes to the store because the
+ * update that ends the session unmounts the screen, so no render would see the time run out.
+ */
+export function useSessionCues(): void {
+  const { t } = useTranslation();
+  const { store } = useAppStore();
+  const { accessibility, clock, sound } = useServices();
+  const feedback = useFeedback();
+  const getScoreLabel = useScoreLabel();
+  const recordRoundTimes = useRecordRoundTimes();
+
+  function announceRound(session: Session) {
+    const summary = summarizeTaps(session.taps);
+    const gap = calculateGap(summary, session.rivalRounds, getElapsedSeconds(session));
+    const sentences = [getScoreLabel(summary), formatGap(t, gap)];
+    if (session.rivalMode === 'best' && recordRoundTimes) {
+      sentences.push(formatRecordComparison(t, summary.roundTimes, recordRoundTimes));
+    }
+    accessibility.announce(sentences.join('. '));
+  }
+
+  const handleSessionChange = useEffectEvent((previous: Session, current: Session | null) => {
+    const elapsedMs = current?.elapsedMs ?? getUnclampedElapsedMs(previous, clock.now());
+    const clockCue = getClockCue(previous.elapsedMs, elapsedMs);
+    if (clockCue) feedback.playSound(clockCue);
+
+    if (!current || !hasLoggedRound(previous, current)) return;
+    feedback.playSound(getRoundCue(current));
+    if (isClutch(current)) feedback.playHaptic('heavy');
+    announceRound(current);
+  });
+
+  useEffect(() => {
+    // A session that resumes after a restart has had no countdown to load the sounds.
+    sound.preloadSounds();
+    return store.subscribe(({ session }, { session: previous }) => {
+      if (previous && session !== previous) handleSessionChange(previous, session);
+    });
+  }, [sound, store]);
+}
