@@ -1,1 +1,43 @@
-export const stats = {};
+/** `value` is `count` with its digits grouped. */
+export const stats = {
+  periodLabel: 'Period',
+  period: { day: 'Day', month: 'Month', year: 'Year' },
+  metricLabel: 'Bars show',
+  metric: { rounds: 'Rounds', calories: 'Estimated calories' },
+  earlier: 'Earlier',
+  later: 'Later',
+  workouts_one: '{{value}} workout',
+  workouts_other: '{{value}} workouts',
+  rounds_one: '{{value}} round',
+  rounds_other: '{{value}} rounds',
+  roundsUnit_one: 'round',
+  roundsUnit_other: 'rounds',
+  calories: '{{value}} estimated kcal',
+  noWorkouts: 'No workouts',
+  recent: {
+    title: 'Compare recent',
+    caption_one: 'your first workout',
+    caption_other: 'last {{count}} workouts',
+    description: 'Recent workouts against the Beast’s {{beastRounds}} rounds. {{scores}}.',
+  },
+  bests: {
+    title: 'Personal bests',
+    mostRounds: 'Most rounds',
+    fastestFirstRound: 'Fastest first round',
+    mostWorkoutsInMonth: 'Most workouts in a month',
+    none: 'Finish a full 20 minutes to set your first personal best.',
+  },
+  activity: {
+    title: 'Last {{weeks}} weeks',
+    activeDays_one: '{{count}} active day',
+    activeDays_other: '{{count}} active days',
+    description: 'Calendar of the last {{weeks}} weeks: {{activeDays}}.',
+    moreRounds: 'More rounds',
+    today: 'Today',
+  },
+  empty: {
+    chart: 'Empty chart',
+    title: 'Nothing to chart yet',
+    hint: 'Finish your first race to see your rounds, estimated calories and personal bests.',
+  },
+};

@@ -1,0 +1,60 @@
+import { REPS_PER_ROUND, WORKOUT_DURATION_SEC } from './constants';
+import type { Workout } from './schemas';
+import { getRecordRoundTimes, getRoundDurations, getTotalReps } from './score';
+
+export interface Split {
+  /** Starts at 1. */
+  round: number;
+  /** Whole seconds, so that the displayed time and `gainSec` agree. */
+  durationSec: number;
+  /** Seconds faster than the rival's pace, negative when slower; null when the rival has no pace. */
+  gainSec: number | null;
+  /** True for the first of the fastest rounds, when there is more than one round to compare. */
+  isFastest: boolean;
+}
+
+export interface LeadPoint {
+  atSec: number;
+  /** Rounds ahead of the rival's even pace; negative when behind. */
+  leadRounds: number;
+}
+
+/** The rival's time for one round, in whole seconds; null for a rival of 0 rounds. */
+export function getRivalPaceSec(rivalRounds: number): number | null {
+  return rivalRounds === 0 ? null : Math.round(WORKOUT_DURATION_SEC / rivalRounds);
+}
+
+export function getSplits({ roundTimes, rivalRounds }: Workout): Split[] {
+  const durations = getRoundDurations(roundTimes);
+  const fastestIndex = durations.length > 1 ? durations.indexOf(Math.min(...durations)) : -1;
+  const rivalPaceSec = getRivalPaceSec(rivalRounds);
+  return durations.map(Math.round).map((durationSec, index) => ({
+    round: index + 1,
+    durationSec,
+    gainSec: rivalPaceSec === null ? null : rivalPaceSec - durationSec,
+    isFastest: index === fastestIndex,
+  }));
+}
+
+function getLeadPoint(atSec: number, progressRounds: number, rivalRounds: number): LeadPoint {
+  return { atSec, leadRounds: progressRounds - (rivalRounds * atSec) / WORKOUT_DURATION_SEC };
+}
+
+/** The lead when `workout` ended, partial reps included. */
+export function getFinalLead(workout: Workout): LeadPoint {
+  const progressRounds = getTotalReps(workout) / REPS_PER_ROUND;
+  return getLeadPoint(workout.durationSec, progressRounds, workout.rivalRounds);
+}
+
+/** The lead at the start, at each round that has a split, and at the end. */
+export function getLeadCurve(workout: Workout): LeadPoint[] {
+  const points = [0, ...workout.roundTimes].map((atSec, rounds) =>
+    getLeadPoint(atSec, rounds, workout.rivalRounds),
+  );
+  return [...points, getFinalLead(workout)];
+}
+
+/** The lead that `record` would have had over a rival of `rivalRounds`. */
+export function getRecordLeadCurve(record: Workout, rivalRounds: number): LeadPoint[] {
+  return getLeadCurve({ ...record, rivalRounds, roundTimes: getRecordRoundTimes(record) });
+}

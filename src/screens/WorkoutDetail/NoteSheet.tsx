@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import * as v from 'valibot';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Sheet } from '../../components/Sheet';
+import { TextField } from '../../components/TextField';
+import { useAppActions } from '../../context/AppDataContext';
+import { MAX_NOTE_LENGTH } from '../../domain/constants';
+import { NoteSchema, type Workout } from '../../domain/schemas';
+import { countCodePoints, normalizeText } from '../../domain/text';
+
+export function NoteSheet({ workout, onDismiss }: { workout: Workout; onDismiss: () => void }) {
+  const { t } = useTranslation();
+  const { setNote } = useAppActions();
+  const { note: savedNote = '' } = workout;
+  const [draft, setDraft] = useState(savedNote);
+  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
+  const result = v.safeParse(NoteSchema, draft);
+  const normalizedDraft = normalizeText(draft);
+  const counts = { length: countCodePoints(normalizedDraft), limit: MAX_NOTE_LENGTH };
+
+  const saveNote = () => {
+    if (!result.success) return;
+    setNote(workout.id, result.output);
+    onDismiss();
+  };
+  const requestDismissal = () => {
+    Keyboard.dismiss();
+    if (normalizedDraft === savedNote) onDismiss();
+    else setIsDiscardDialogOpen(true);
+  };
+
+  return (
+    <>
+      <Sheet
+        title={t('detail.note.title')}
+        onDismiss={requestDismissal}
+        footer={
+          <Button
+            variant="filled"
+            label={t('common.save')}
+            disabled={!result.success}
+            onPress={saveNote}
+          />
+        }
+      >
+        {/* Uncontrolled: a sheet renders one pass late, and a stale `value` would rewrite the text. */}
+        <TextField
+          label={t('detail.note.label')}
+          placeholder={t('detail.note.placeholder')}
+          hint={t('detail.note.counter', counts)}
+          error={result.success ? undefined : t('detail.note.tooLong', counts)}
+          defaultValue={savedNote}
+          onChangeText={setDraft}
+          multiline
+          autoFocus
+        />
+      </Sheet>
+      {isDiscardDialogOpen && (
+        <Dialog
+          title={t('detail.note.discard.title')}
+          message={t('detail.note.discard.message')}
+          confirmLabel={t('detail.note.discard.confirm')}
+          cancelLabel={t('detail.note.discard.cancel')}
+          isDestructive
+          onConfirm={onDismiss}
+          onDismiss={() => setIsDiscardDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}
