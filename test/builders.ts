@@ -95,3 +95,12 @@ export function buildSession({
   for (let step = 0; step < movementCount; step += 1) session = logTap(session, 'movement');
   return advanceSession(session, NOW_MS);
 }
+
+/** A session of evenly paced `rounds` whose time is up, so that the app launches into its Result. */
+export function buildSessionAtTimeUp({
+  rounds,
+  ...options
+}: Pick<SessionOptions, 'data' | 'movementCount'> & { rounds: number }): Session {
+  const { roundTimes } = buildWorkout({ rounds });
+  return buildSession({ ...options, elapsedSec: 1200, roundTimes });
+}

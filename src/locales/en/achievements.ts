@@ -1,1 +1,47 @@
-export const achievements = {};
+export const achievements = {
+  summary: {
+    label: '{{unlockedCount}} of {{total}} unlocked',
+    total: 'of {{total}} unlocked',
+    next: 'Next: {{name}}',
+    onlyHidden: 'Only hidden ones left',
+    complete: 'You have them all',
+  },
+  progress: '{{value}} of {{threshold}}',
+  locked: 'Locked',
+  unlockedOn: 'Unlocked {{date}}',
+  openWorkout: 'View the workout',
+  hidden: {
+    name: '???',
+    description: 'Keep racing. This one stays a secret until you earn it.',
+    caption: 'Hidden',
+    label: 'Hidden achievement',
+  },
+  items: {
+    firstWorkout: { name: 'First step', description: 'Log your first workout.' },
+    firstBeastWin: { name: 'Beast slayer', description: 'Beat the Beast’s 12 rounds.' },
+    rounds10: { name: '10 rounds', description: 'Finish 10 rounds in one workout.' },
+    rounds15: { name: '15 rounds', description: 'Finish 15 rounds in one workout.' },
+    rounds20: { name: '20 rounds', description: 'Finish 20 rounds in one workout.' },
+    rounds25: { name: '25 rounds', description: 'Finish 25 rounds in one workout.' },
+    workouts5: { name: '5 workouts', description: 'Log 5 workouts.' },
+    workouts25: { name: '25 workouts', description: 'Log 25 workouts.' },
+    workouts100: { name: '100 workouts', description: 'Log 100 workouts.' },
+    clutchRound: { name: 'Clutch', description: 'Log a round in the final 60 seconds.' },
+    firstBestWin: { name: 'Outdone', description: 'Win a race against your own best.' },
+    firstTargetWin: { name: 'On target', description: 'Win a race against your target.' },
+    streak7Days: { name: '7-day streak', description: 'Work out on 7 days in a row.' },
+    streak4Weeks: {
+      name: '4-week streak',
+      description: 'Work out in 4 weeks in a row, Monday to Sunday.',
+    },
+    totalRounds1000: {
+      name: '1,000 rounds',
+      description: 'Finish 1,000 rounds across all your workouts.',
+    },
+    oneRoundWin: { name: 'Photo finish', description: 'Win by exactly 1 round.' },
+    firstTie: { name: 'Dead heat', description: 'Finish level with your rival.' },
+    lateWorkout: { name: 'Night owl', description: 'Start a workout between 22:00 and 03:59.' },
+    earlyWorkout: { name: 'Early bird', description: 'Start a workout between 04:00 and 05:59.' },
+    comebackWin: { name: 'Comeback', description: 'Win after trailing your rival at 10:00.' },
+  },
+};

@@ -1,1 +1,15 @@
-export const share = {};
+export const share = {
+  title: 'Share card',
+  action: 'Share',
+  format: '20-minute AMRAP',
+  rounds_one: 'round',
+  rounds_other: 'rounds',
+  calories: '{{calories}} kcal',
+  estimated: 'estimated',
+  estimatedWithDefaultWeight: 'estimated (default weight)',
+  showPhoto: 'Show my photo',
+  noPhoto: 'Your profile has no photo',
+  showCalories: 'Show calories',
+  caloriesHint: 'They can reveal your weight',
+  failed: 'The card couldn’t be shared. Try again.',
+};

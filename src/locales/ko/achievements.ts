@@ -1,3 +1,46 @@
 import type { achievements as english } from '../en/achievements';
 
-export const achievements: typeof english = {};
+export const achievements: typeof english = {
+  summary: {
+    label: '{{total}}개 중 {{unlockedCount}}개 달성',
+    total: '/ {{total}}개 달성',
+    next: '다음: {{name}}',
+    onlyHidden: '숨겨진 업적만 남았어요',
+    complete: '모두 달성했어요',
+  },
+  progress: '{{value}} / {{threshold}}',
+  locked: '미달성',
+  unlockedOn: '{{date}} 달성',
+  openWorkout: '운동 기록 보기',
+  hidden: {
+    name: '???',
+    description: '달성하면 공개돼요. 계속 도전해 보세요.',
+    caption: '숨겨진 업적',
+    label: '숨겨진 업적',
+  },
+  items: {
+    firstWorkout: { name: '첫걸음', description: '첫 운동을 기록해요.' },
+    firstBeastWin: { name: '비스트 사냥꾼', description: '비스트의 12라운드를 넘어서요.' },
+    rounds10: { name: '10라운드', description: '운동 한 번에 10라운드를 해내요.' },
+    rounds15: { name: '15라운드', description: '운동 한 번에 15라운드를 해내요.' },
+    rounds20: { name: '20라운드', description: '운동 한 번에 20라운드를 해내요.' },
+    rounds25: { name: '25라운드', description: '운동 한 번에 25라운드를 해내요.' },
+    workouts5: { name: '운동 5회', description: '운동을 5회 기록해요.' },
+    workouts25: { name: '운동 25회', description: '운동을 25회 기록해요.' },
+    workouts100: { name: '운동 100회', description: '운동을 100회 기록해요.' },
+    clutchRound: { name: '클러치', description: '마지막 60초 안에 라운드를 기록해요.' },
+    firstBestWin: { name: '어제의 나를 넘어', description: '나의 최고 기록과 대결해서 이겨요.' },
+    firstTargetWin: { name: '목표 돌파', description: '나의 목표와 대결해서 이겨요.' },
+    streak7Days: { name: '7일 연속', description: '7일 동안 매일 운동해요.' },
+    streak4Weeks: {
+      name: '4주 연속',
+      description: '4주 동안 매주 한 번 이상 운동해요. 한 주는 월요일에 시작해요.',
+    },
+    totalRounds1000: { name: '1,000라운드', description: '모든 운동을 합쳐 1,000라운드를 채워요.' },
+    oneRoundWin: { name: '간발의 차', description: '딱 1라운드 차이로 이겨요.' },
+    firstTie: { name: '막상막하', description: '라이벌과 같은 라운드로 비겨요.' },
+    lateWorkout: { name: '올빼미', description: '밤 10시부터 새벽 4시 전까지 운동을 시작해요.' },
+    earlyWorkout: { name: '새벽 운동', description: '새벽 4시부터 6시 전까지 운동을 시작해요.' },
+    comebackWin: { name: '역전승', description: '10분 시점에 뒤지고 있다가 역전해요.' },
+  },
+};

@@ -1,3 +1,40 @@
 import type { result as english } from '../en/result';
 
-export const result: typeof english = {};
+export const result: typeof english = {
+  win: {
+    beast_one: '비스트를 {{count}}라운드 차이로 이겼어요',
+    beast_other: '비스트를 {{count}}라운드 차이로 이겼어요',
+    best_one: '라이벌을 {{count}}라운드 차이로 이겼어요',
+    best_other: '라이벌을 {{count}}라운드 차이로 이겼어요',
+    target_one: '목표를 {{count}}라운드 넘어섰어요',
+    target_other: '목표를 {{count}}라운드 넘어섰어요',
+  },
+  tie_one: '라운드는 동점, 승리까지 {{count}}회 남았어요',
+  tie_other: '라운드는 동점, 승리까지 {{count}}회 남았어요',
+  chase: {
+    beast_one: '비스트가 {{count}}라운드 앞서 있어요',
+    beast_other: '비스트가 {{count}}라운드 앞서 있어요',
+    best_one: '라이벌이 {{count}}라운드 앞서 있어요',
+    best_other: '라이벌이 {{count}}라운드 앞서 있어요',
+    target_one: '목표까지 {{count}}라운드 남았어요',
+    target_other: '목표까지 {{count}}라운드 남았어요',
+  },
+  endedEarly: '{{time}} 만에 멈췄어요.\n20분을 채워야 승리와 최고 기록이 인정돼요.',
+  progress: {
+    firstScore_one: '첫 기록 총 횟수',
+    firstScore_other: '첫 기록 총 횟수',
+    newBest_one: '최고 기록보다 늘어난 횟수',
+    newBest_other: '최고 기록보다 늘어난 횟수',
+    equalBest_one: '최고 기록과 같은 횟수',
+    equalBest_other: '최고 기록과 같은 횟수',
+    belowBest_one: '최고 기록까지 남은 횟수',
+    belowBest_other: '최고 기록까지 남은 횟수',
+    unranked_one: '총 횟수 (최고 기록 제외)',
+    unranked_other: '총 횟수 (최고 기록 제외)',
+  },
+  gain_one: '지난번 완주보다 {{count}}회 더 했어요',
+  gain_other: '지난번 완주보다 {{count}}회 더 했어요',
+  newAchievements_one: '새 업적',
+  newAchievements_other: '새 업적 {{count}}개',
+  newTarget: { title: '새 목표 설정', description: '지금 목표는 이미 넘었어요' },
+};
