@@ -14,6 +14,8 @@ export interface Palette {
   divider: string;
   /** The edge of a text field and the track of a switch that is off. */
   controlOutline: string;
+  /** The parts of the muscle map that a movement does not target. */
+  restingMuscle: string;
   text: string;
   textSecondary: string;
 
@@ -77,6 +79,7 @@ export const lightPalette: Palette = {
   border: '#FEE5D3',
   divider: '#ECECEE',
   controlOutline: '#8A93A3',
+  restingMuscle: '#CBD5E1',
   text: INK,
   textSecondary: '#5B6474',
   accentText: '#B43C0B',
@@ -103,6 +106,7 @@ export const darkPalette: Palette = {
   border: '#3D2B29',
   divider: '#242C3F',
   controlOutline: '#626D84',
+  restingMuscle: '#3E4A63',
   text: '#F8FAFC',
   textSecondary: '#A3ADBF',
   accentText: '#FB923C',
