@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildDailyWorkouts, buildData, buildWorkout } from '../../test/builders';
 import backupV1 from '../../test/fixtures/backup-v1.json';
 import { INITIAL_DATA } from '../domain/appData';
