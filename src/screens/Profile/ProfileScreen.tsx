@@ -1,5 +1,77 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Dialog } from '../../components/Dialog';
+import { Notice } from '../../components/Notice';
+import { PrimaryButton } from '../../components/PrimaryButton';
 import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useAppState } from '../../context/AppDataContext';
+import type { RootScreenProps } from '../routes';
+import { PhotoEditor } from './PhotoEditor';
+import { ProfileFields } from './ProfileFields';
+import { useProfileForm } from './useProfileForm';
 
-export function ProfileScreen() {
-  return <Screen />;
+export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
+  const { t } = useTranslation();
+  const isSetup = useAppState((state) => state.data.profile === null);
+  const form = useProfileForm();
+  const isSaved = useRef(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(form.isEdited, ({ data }) => {
+    Keyboard.dismiss();
+    if (isSaved.current) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
+
+  // Saving the first profile replaces the whole navigator, so only an edit has to go back.
+  const leaveAfterSave = () => {
+    isSaved.current = true;
+    if (!isSetup) navigation.goBack();
+  };
+  const discardEdits = (action: NavigationAction) => {
+    setBlockedAction(null);
+    navigation.dispatch(action);
+  };
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t(isSetup ? 'profile.setupTitle' : 'profile.editTitle')} />}
+      footer={
+        <>
+          {form.hasSaveError && <Notice message={t('profile.saveFailed')} />}
+          <PrimaryButton
+            testID="profile-save"
+            label={t('common.save')}
+            icon="checkmark"
+            disabled={!form.canSave}
+            isBusy={form.isSaving}
+            onPress={() => form.saveProfile(leaveAfterSave)}
+          />
+        </>
+      }
+    >
+      <PhotoEditor nickname={form.nicknameText} photo={form.photo} />
+      <ProfileFields form={form} />
+      {isSetup && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('profile.staysOnPhone')}
+        </AppText>
+      )}
+      {blockedAction && (
+        <Dialog
+          title={t('profile.discard.title')}
+          message={t('profile.discard.message')}
+          confirmLabel={t('profile.discard.confirm')}
+          cancelLabel={t('profile.discard.cancel')}
+          isDestructive
+          onConfirm={() => discardEdits(blockedAction)}
+          onDismiss={() => setBlockedAction(null)}
+        />
+      )}
+    </Screen>
+  );
 }
