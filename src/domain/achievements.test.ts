@@ -1,9 +1,11 @@
 import * as fc from 'fast-check';
+import * as v from 'valibot';
 import { workoutsArbitrary } from '../../test/arbitraries';
 import { buildDailyWorkouts, buildData, buildWorkout } from '../../test/builders';
 import { ACHIEVEMENTS } from './achievementDefinitions';
 import { evaluateAchievements, findUnlock, getAchievementProgress } from './achievements';
 import { addWorkout, applyEarnedUnlocks, deleteWorkout, sortWorkouts } from './history';
+import { AchievementUnlockSchema } from './schemas';
 
 const buildOne = (overrides) => [buildWorkout(overrides)];
 const buildMany = (count, overrides = {}) => buildDailyWorkouts(Array(count).fill(overrides));
@@ -149,3 +151,12 @@ test('deleting never revokes an achievement', () => {
     }),
   );
 });
+
+test.each(['1900-01-01T00:00:00Z', '2999-12-31T23:59:59-23:59'])(
+  'an unlock earned at the limit %s can be stored',
+  (startedAt) => {
+    const unlocks = evaluateAchievements([buildWorkout({ startedAt, pausedSec: 10 ** 10 })], []);
+
+    expect(v.is(AchievementUnlockSchema, unlocks[0])).toBe(true);
+  },
+);

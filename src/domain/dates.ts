@@ -8,7 +8,7 @@ export const DAYS_PER_WEEK = 7;
 const EPOCH_WEEKDAY_INDEX = 3;
 
 const TIMESTAMP_PATTERN =
-  /^(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
+  /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
 
 /** True for an ISO 8601 timestamp on an existing day that ends in `Z` or a `±hh:mm` offset. */
 export function isTimestamp(text: string): boolean {

@@ -41,6 +41,14 @@ export const TimestampSchema = v.pipe(
   v.string(),
   v.check(isTimestamp, 'Expected an ISO 8601 timestamp with a UTC offset'),
 );
+/** Narrower than TimestampSchema, so that a time derived from a start is always a valid timestamp. */
+const StartTimestampSchema = v.pipe(
+  TimestampSchema,
+  v.check(
+    (timestamp) => timestamp >= '1900' && timestamp < '3000',
+    'Expected a year from 1900 to 2999',
+  ),
+);
 export const NicknameSchema = createTextSchema(1, MAX_NICKNAME_LENGTH);
 export const NoteSchema = createTextSchema(0, MAX_NOTE_LENGTH);
 export const WeightKgSchema = createNumberSchema(MIN_WEIGHT_KG, MAX_WEIGHT_KG);
@@ -95,7 +103,7 @@ function hasValidSplits(workout: { rounds: number; roundTimes: number[]; duratio
 export const WorkoutSchema = v.pipe(
   v.object({
     id: IdSchema,
-    startedAt: TimestampSchema,
+    startedAt: StartTimestampSchema,
     durationSec: ElapsedSecSchema,
     completed: v.boolean(),
     rounds: createIntegerSchema(0, MAX_LOGGED_ROUNDS),
@@ -134,7 +142,7 @@ const TapEventSchema = v.object({
 
 export const SessionSchema = v.object({
   workoutId: IdSchema,
-  startedAt: TimestampSchema,
+  startedAt: StartTimestampSchema,
   rivalMode: RivalModeSchema,
   rivalRounds: RivalRoundsSchema,
   weightKg: v.nullable(WeightKgSchema),
