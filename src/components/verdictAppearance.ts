@@ -15,7 +15,7 @@ const APPEARANCES: Record<Verdict | 'endedEarly', VerdictAppearance> = {
   tie: {
     icon: 'reorder-two',
     tone: 'accent',
-    gradient: [artColors.orangeLight, artColors.blueLight],
+    gradient: [artColors.orangePale, artColors.blueLight],
   },
   chase: { icon: 'footsteps', tone: 'rival', gradient: [artColors.blueLight, artColors.blueShade] },
   endedEarly: {

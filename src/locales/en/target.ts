@@ -5,7 +5,7 @@ export const target = {
   aboveBest_other: '{{count}} rounds above your best',
   equalToBest: 'Level with your best',
   rangeStart: 'Best {{rounds}}',
-  pace: 'a round beats it',
+  pace: 'per round to win',
   roundsToWin: 'rounds to win',
   repsToWin: 'reps in 20 minutes',
   hint: 'Your target becomes your rival until you change it.',

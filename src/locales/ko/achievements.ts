@@ -29,7 +29,7 @@ export const achievements: typeof english = {
     workouts25: { name: '운동 25회', description: '운동을 25회 기록해요.' },
     workouts100: { name: '운동 100회', description: '운동을 100회 기록해요.' },
     clutchRound: { name: '클러치', description: '마지막 60초 안에 라운드를 기록해요.' },
-    firstBestWin: { name: '어제의 나를 넘어', description: '나의 최고 기록과 대결해서 이겨요.' },
+    firstBestWin: { name: '나를 넘다', description: '나의 최고 기록과 대결해서 이겨요.' },
     firstTargetWin: { name: '목표 돌파', description: '나의 목표와 대결해서 이겨요.' },
     streak7Days: { name: '7일 연속', description: '7일 동안 매일 운동해요.' },
     streak4Weeks: {

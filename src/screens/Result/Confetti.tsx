@@ -9,9 +9,9 @@ const PARTICLE_COUNT = 26;
 const COLORS = [darkPalette.gold, artColors.orange, artColors.blue];
 const ARC_HEIGHT = 36;
 
-/** Multiples of an irrational `step` cover 0 to 1 evenly without a visible pattern. */
-function getFraction(index: number, step: number): number {
-  return ((index + 1) * step) % 1;
+/** A repeatable pseudo-random number between 0 and 1. */
+function getFraction(index: number, seed: number): number {
+  return ((index + 1) ** 2 * seed) % 1;
 }
 
 /** End positions as fractions of the half width and the height. The centre is left to the text. */

@@ -56,9 +56,9 @@ export function VerdictEmblem({ workout, size }: { workout: Workout; size: numbe
         <Halo key={halo.scale} {...halo} color={haloColor} />
       ))}
       <Animated.View
-        style={[styles.centered, { width: discSize, height: discSize }, entranceStyle]}
+        style={[styles.centered, styles.disc, { width: discSize, height: discSize }, entranceStyle]}
       >
-        <GradientFill colors={gradient} borderRadius={radii.pill} />
+        <GradientFill colors={gradient} />
         <Icon name={icon} size={size * ICON_RATIO} color="ink" />
       </Animated.View>
     </View>
@@ -67,5 +67,6 @@ export function VerdictEmblem({ workout, size }: { workout: Workout; size: numbe
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
+  disc: { overflow: 'hidden', borderRadius: radii.pill },
   halo: { position: 'absolute', inset: 0, borderRadius: radii.pill },
 });

@@ -29,10 +29,23 @@ function VerdictBanner({ workout }: { workout: Workout }) {
       <CardText variant="display" size={40} color="ink" style={styles.verdict}>
         {t(`common.verdict.${workout.verdict}`)}
       </CardText>
-      <View style={styles.trailing}>
-        <CardText variant="label" size={12.5} color="ink" align="right">
-          {t(workout.completed ? 'share.format' : 'common.endedEarly')}
-        </CardText>
+      <View style={[styles.trailing, { gap: 2 * unit }]}>
+        {workout.completed ? (
+          <CardText variant="label" size={12.5} color="ink" align="right">
+            {t('share.format')}
+          </CardText>
+        ) : (
+          <View
+            style={[
+              styles.tag,
+              { paddingVertical: 3 * unit, paddingHorizontal: 10 * unit, borderRadius: 12 * unit },
+            ]}
+          >
+            <CardText variant="label" size={12.5} color="onInk">
+              {t('common.endedEarly')}
+            </CardText>
+          </View>
+        )}
         <CardText size={12.5} color="ink" align="right">
           {formatDate(workout.startedAt, 'dayMonthYear')}
         </CardText>
@@ -113,7 +126,7 @@ export function ResultCard({
           >
             <RivalBackdrop mode={workout.rivalMode} />
             <VerdictBanner workout={workout} />
-            <View style={[styles.body, { paddingTop: 28 * unit, paddingHorizontal: 14 * unit }]}>
+            <View style={[styles.body, { gap: 12 * unit, paddingHorizontal: 14 * unit }]}>
               <CardMatchup workout={workout} trainee={trainee} onPhotoSettled={onPhotoSettled} />
               {hasCalories && <CaloriesLine workout={workout} />}
             </View>
@@ -130,6 +143,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   verdict: { textTransform: 'uppercase' },
   trailing: { flex: 1 },
-  body: { flex: 1 },
-  calories: { flex: 1, justifyContent: 'center' },
+  tag: { alignSelf: 'flex-end', backgroundColor: darkPalette.ink },
+  body: { flex: 1, justifyContent: 'center' },
+  calories: { justifyContent: 'center' },
 });
