@@ -104,3 +104,8 @@ export function buildSessionAtTimeUp({
   const { roundTimes } = buildWorkout({ rounds });
   return buildSession({ ...options, elapsedSec: 1200, roundTimes });
 }
+
+/** The elapsed seconds at each of `roundCount` rounds of `paceSec`. */
+export function buildRoundTimes(roundCount: number, paceSec: number): number[] {
+  return Array.from({ length: roundCount }, (_, index) => (index + 1) * paceSec);
+}

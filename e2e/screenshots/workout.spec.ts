@@ -1,14 +1,10 @@
-import { buildData, buildSession, buildWorkout } from '../../test/builders';
+import { buildData, buildRoundTimes, buildSession, buildWorkout } from '../../test/builders';
 import { defineScene, type DeviceName, PORTRAIT_DEVICES } from './scene';
 
 const ALL_DEVICES: DeviceName[] = [...PORTRAIT_DEVICES, 'compact', 'landscape', 'smallLandscape'];
 
 const data = buildData();
 const bestData = buildData({ workouts: [buildWorkout({ rounds: 14 })] });
-
-function buildRoundTimes(roundCount: number, paceSec: number) {
-  return Array.from({ length: roundCount }, (_, index) => (index + 1) * paceSec);
-}
 
 const session = buildSession({
   elapsedSec: 618,

@@ -1,15 +1,12 @@
 export const workout = {
   rival: {
-    beast: 'vs the Beast · {{rounds}}',
-    best: 'vs my best · {{rounds}}',
-    target: 'vs my target · {{rounds}}',
+    beast: 'vs the Beast\u00A0·\u00A0{{rounds}}',
+    best: 'vs my best\u00A0·\u00A0{{rounds}}',
+    target: 'vs my target\u00A0·\u00A0{{rounds}}',
   },
   clutch: 'Clutch time',
   timeLeft: '{{minutes}} min {{seconds}} s left',
   addRound: '+ Round',
-  addRoundLabel: 'Add round. {{score}} so far',
-  addMovementLabel: 'Add {{movement}}',
-  movementDoneLabel: '{{movement}}: done',
   undo: 'Undo',
   pause: 'Pause',
   resume: 'Resume',

@@ -2,16 +2,13 @@ import type { workout as english } from '../en/workout';
 
 export const workout: typeof english = {
   rival: {
-    beast: 'vs 비스트 · {{rounds}}',
-    best: 'vs 최고 기록 · {{rounds}}',
-    target: 'vs 나의 목표 · {{rounds}}',
+    beast: 'vs 비스트\u00A0·\u00A0{{rounds}}',
+    best: 'vs 최고 기록\u00A0·\u00A0{{rounds}}',
+    target: 'vs 나의 목표\u00A0·\u00A0{{rounds}}',
   },
   clutch: '클러치 타임',
   timeLeft: '{{minutes}}분 {{seconds}}초 남음',
   addRound: '+ 라운드',
-  addRoundLabel: '라운드 추가. 현재 {{score}}',
-  addMovementLabel: '{{movement}} 추가',
-  movementDoneLabel: '{{movement}}: 완료',
   undo: '되돌리기',
   pause: '일시정지',
   resume: '계속하기',
@@ -41,7 +38,7 @@ export const workout: typeof english = {
     ahead: '{{round}}라운드: 최고 기록보다 {{seconds}}초 빨라요',
     level: '{{round}}라운드: 최고 기록과 같아요',
     behind: '{{round}}라운드: 최고 기록보다 {{seconds}}초 느려요',
-    beyond: '{{round}}라운드는 최고 기록을 넘는 라운드예요',
+    beyond: '{{round}}라운드: 신기록 구간이에요',
     firstRound: '최고 기록의 1라운드: {{duration}}',
     noRecord: '완주하면 최고 기록이 생겨요',
   },

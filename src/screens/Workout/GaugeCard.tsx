@@ -104,9 +104,13 @@ function RecordText() {
 
 /** Each text selects its own values, so that neither a tap nor a tick renders the card. */
 export function GaugeCard() {
-  const { gap, hasTracks, textScale, zoom } = useWorkoutLayout();
+  const { gap, hasDetails, hasTracks, textScale, zoom } = useWorkoutLayout();
   const isRacingBest = useSession((session) => session.rivalMode === 'best');
-  const paddingStyle = { gap: gap / 2, paddingVertical: gap, paddingHorizontal: gap + spacing.xs };
+  const paddingStyle = {
+    gap: gap / 2,
+    paddingVertical: gap,
+    paddingHorizontal: Math.max(spacing.md, gap + spacing.xs),
+  };
   // Reserves the outlook's two lines, so that +Round keeps its size when they appear.
   const headlineHeight = 40 * Math.min(textScale, 1.15 * zoom);
   return (
@@ -118,7 +122,7 @@ export function GaugeCard() {
       {hasTracks && <GaugeTracks />}
       <View>
         {isRacingBest && <RecordText />}
-        <DetailTexts />
+        {hasDetails && <DetailTexts />}
       </View>
     </Card>
   );

@@ -38,59 +38,55 @@ function StepFace({ movement, status }: StepProps) {
   );
 }
 
-const InactiveStep = memo(function InactiveStep({ movement, status }: StepProps) {
-  const { t } = useTranslation();
-  const label = t(`common.movementReps.${movement.id}`);
+/** Decorative: the score and the next step say the same. */
+const InactiveStep = memo(function InactiveStep(stepProps: StepProps) {
   return (
-    <View
-      accessible
-      aria-label={status === 'done' ? t('workout.movementDoneLabel', { movement: label }) : label}
-      style={useStyles().step}
-    >
-      <StepFace movement={movement} status={status} />
+    <View aria-hidden style={useStyles().step}>
+      <StepFace {...stepProps} />
     </View>
   );
 });
 
-function NextStep({ movement }: { movement: Movement }) {
-  const { t } = useTranslation();
+function useNextMovementIndex(): number {
+  return useSession((session) => summarizeTaps(session.taps).movementIndex);
+}
+
+function NextStepFace() {
+  const movement = MOVEMENTS[useNextMovementIndex()];
+  return movement && <StepFace movement={movement} status="next" />;
+}
+
+/** One button serves every movement, so a tap moves it and renders only its face. */
+const NextStep = memo(function NextStep() {
   const styles = useStyles();
   const { logTap } = useAppActions();
   const isPaused = useSession((session) => session.isPaused);
   return (
     <PressableScale
       testID="workout-add-movement"
-      aria-label={t('workout.addMovementLabel', {
-        movement: t(`common.movementReps.${movement.id}`),
-      })}
       disabled={isPaused}
       pressRetentionOffset={PRESS_RETENTION_OFFSET}
       onPress={() => logTap('movement')}
       style={[styles.step, styles.nextStep]}
     >
-      <StepFace movement={movement} status="next" />
+      <NextStepFace />
     </PressableScale>
   );
-}
+});
 
 export function MovementSteps() {
   const styles = useStyles();
   const { gap, isCompact, zoom } = useWorkoutLayout();
-  const nextIndex = useSession((session) => summarizeTaps(session.taps).movementIndex);
+  const nextIndex = useNextMovementIndex();
   return (
     <View style={[styles.row, { gap: gap * 0.7, minHeight: (isCompact ? 50 : 62) * zoom }]}>
-      {MOVEMENTS.map((movement, index) =>
-        index === nextIndex ? (
-          // One key for every position: the button moves instead of mounting again.
-          <NextStep key="next" movement={movement} />
-        ) : (
-          <InactiveStep
-            key={movement.id}
-            movement={movement}
-            status={index < nextIndex ? 'done' : 'upcoming'}
-          />
-        ),
-      )}
+      {MOVEMENTS.map((movement, index) => {
+        if (index === nextIndex) return <NextStep key="next" />;
+        const isDone = index < nextIndex;
+        // Keyed by the index among the inactive steps, so that none mounts on a tap.
+        const key = isDone ? index : index - 1;
+        return <InactiveStep key={key} movement={movement} status={isDone ? 'done' : 'upcoming'} />;
+      })}
     </View>
   );
 }

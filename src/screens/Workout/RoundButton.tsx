@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -7,7 +7,6 @@ import { Icon } from '../../components/Icon';
 import { PressableScale } from '../../components/PressableScale';
 import { useAppActions } from '../../context/AppDataContext';
 import { createStylesHook, usePalette } from '../../context/ThemeContext';
-import type { Score } from '../../domain/score';
 import { summarizeTaps } from '../../domain/session';
 import { useScoreLabel } from '../../hooks/useScoreLabel';
 import { radii, spacing } from '../../theme/metrics';
@@ -19,18 +18,20 @@ import { PRESS_RETENTION_OFFSET } from './workoutLayout';
 const INITIAL_SCORE_SIZE = 96;
 
 interface LiveScoreProps {
-  score: Score;
   size: number;
   color: ColorName;
 }
 
-function LiveScore({ score, size, color }: LiveScoreProps) {
+/** Selects the score itself, so that a tap does not render the button around it. */
+function LiveScore({ size, color }: LiveScoreProps) {
   const styles = useStyles();
+  const getScoreLabel = useScoreLabel();
+  const score = summarizeTaps(useSession((session) => session.taps));
   const roundsSize = score.rounds < 100 ? size : size * 0.75;
   return (
-    <View testID="workout-rounds" style={styles.score}>
+    <View testID="workout-rounds" aria-label={getScoreLabel(score)} style={styles.score}>
       <Numeral size={roundsSize} color={color}>
-        {score.rounds}
+        {String(score.rounds)}
       </Numeral>
       {score.partialReps > 0 && (
         <Numeral size={size * 0.36} color={color}>
@@ -41,52 +42,39 @@ function LiveScore({ score, size, color }: LiveScoreProps) {
   );
 }
 
-const Fill = memo(function Fill() {
-  return <GradientFill colors={usePalette().accentGradient} borderRadius={radii.hero} />;
-});
-
-const Caption = memo(function Caption({ size }: { size: number }) {
-  const { t } = useTranslation();
-  return (
-    <AppText variant="title" size={size} maxScale={1} color="onAccent">
-      {t('workout.addRound')}
-    </AppText>
-  );
-});
-
 /** Covers the disabled button, so that the pause shows from a distance and the score stays legible. */
-function PausedPanel({ score, size }: Omit<LiveScoreProps, 'color'>) {
+function PausedPanel({ size }: { size: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.face, styles.pausedPanel]}>
+    <View accessible style={[StyleSheet.absoluteFill, styles.face, styles.pausedPanel]}>
       <View style={styles.pausedTitle}>
-        <Icon name="pause" size={size * 0.42} color="rivalText" />
-        <AppText variant="title" size={size * 0.34} maxScale={1} color="rivalText">
+        <Icon name="pause" size={size * 0.36} color="rivalText" />
+        <AppText variant="title" size={Math.max(20, size * 0.28)} maxScale={1} color="rivalText">
           {t('workout.paused')}
         </AppText>
       </View>
-      <LiveScore score={score} size={size * 0.65} color="text" />
+      <LiveScore size={size * 0.65} color="text" />
     </View>
   );
 }
 
+/** Screen readers name the button from its content: the score, then the caption. */
 export function RoundButton() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const palette = usePalette();
   const { logTap } = useAppActions();
-  const getScoreLabel = useScoreLabel();
-  const score = summarizeTaps(useSession((session) => session.taps));
   const isPaused = useSession((session) => session.isPaused);
   const [scoreSize, setScoreSize] = useState(INITIAL_SCORE_SIZE);
   const fitScore = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-    setScoreSize(Math.round(Math.min(layout.height * 0.56, layout.width * 0.42)));
+    setScoreSize(Math.round(Math.min((layout.height - spacing.xl) * 0.62, layout.width * 0.42)));
 
   return (
     <View style={styles.container} onLayout={fitScore}>
       <PressableScale
         testID="workout-add-round"
-        aria-label={t('workout.addRoundLabel', { score: getScoreLabel(score) })}
+        aria-label={isPaused ? t('workout.addRound') : undefined}
         disabled={isPaused}
         pressRetentionOffset={PRESS_RETENTION_OFFSET}
         onPress={() => logTap('round')}
@@ -94,13 +82,20 @@ export function RoundButton() {
       >
         {!isPaused && (
           <>
-            <Fill />
-            <LiveScore score={score} size={scoreSize} color="onAccent" />
-            <Caption size={Math.max(16, scoreSize * 0.22)} />
+            <GradientFill colors={palette.accentGradient} borderRadius={radii.hero} />
+            <LiveScore size={scoreSize} color="onAccent" />
+            <AppText
+              variant="title"
+              size={Math.max(16, scoreSize * 0.22)}
+              maxScale={1}
+              color="onAccent"
+            >
+              {t('workout.addRound')}
+            </AppText>
           </>
         )}
       </PressableScale>
-      {isPaused && <PausedPanel score={score} size={scoreSize} />}
+      {isPaused && <PausedPanel size={scoreSize} />}
     </View>
   );
 }

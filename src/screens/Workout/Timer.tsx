@@ -10,10 +10,12 @@ import Animated, {
 import { useReduceMotion } from '../../context/AccessibilityContext';
 import { padTwoDigits } from '../../domain/dates';
 import { getRemainingSeconds, isClutch } from '../../domain/session';
+import { spacing } from '../../theme/metrics';
 import { Numeral } from './Numeral';
 import { useSession } from './useSession';
 import { TIMER_COLON_EM, TIMER_DIGIT_EM, useWorkoutLayout } from './workoutLayout';
 
+const GLYPH_BOX_EM = 0.75;
 const PULSE_SCALE = 1.05;
 const PAUSED_OPACITY = 0.6;
 
@@ -21,9 +23,12 @@ const TimerCell = memo(function TimerCell({ character }: { character: string }) 
   const { timerSize } = useWorkoutLayout();
   const width = timerSize * (character === ':' ? TIMER_COLON_EM : TIMER_DIGIT_EM);
   return (
-    <Numeral size={timerSize} align="center" style={{ width }}>
-      {character}
-    </Numeral>
+    <View style={[styles.cell, { width }]}>
+      {/* Wider than its cell, because Android clips a glyph to the text's box. */}
+      <Numeral size={timerSize} align="center" style={{ width: timerSize * GLYPH_BOX_EM }}>
+        {character}
+      </Numeral>
+    </View>
   );
 });
 
@@ -48,6 +53,7 @@ function RemainingTime() {
 }
 
 export function Timer() {
+  const { isCompact } = useWorkoutLayout();
   const isClutchActive = useSession(isClutch);
   const isPaused = useSession((session) => session.isPaused);
   const isPulsing = !useReduceMotion() && isClutchActive && !isPaused;
@@ -61,7 +67,7 @@ export function Timer() {
   return (
     <Animated.View
       testID={isClutchActive ? 'workout-timer-pulse' : undefined}
-      style={[styles.container, isPaused && styles.paused, pulseStyle]}
+      style={[styles.container, !isCompact && styles.spaced, isPaused && styles.paused, pulseStyle]}
     >
       <RemainingTime />
     </Animated.View>
@@ -71,6 +77,8 @@ export function Timer() {
 const styles = StyleSheet.create({
   // The digits' line boxes overlap the header's buttons and must not take their touches.
   container: { alignSelf: 'center', pointerEvents: 'none' },
+  spaced: { marginVertical: spacing.xs },
   paused: { opacity: PAUSED_OPACITY },
+  cell: { alignItems: 'center' },
   cells: { flexDirection: 'row' },
 });

@@ -34,8 +34,8 @@ export function WorkoutHeader({ onEndEarly }: { onEndEarly: () => void }) {
         role="heading"
         color="accentText"
         align="center"
-        size={isClutchActive && !isCompact ? 16 : 12}
-        maxScale={1.1 * zoom}
+        size={isClutchActive && !isCompact ? 15 : 12}
+        maxScale={zoom}
         numberOfLines={2}
         style={styles.title}
       >

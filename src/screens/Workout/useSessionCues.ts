@@ -41,7 +41,8 @@ export function useSessionCues(): void {
     if (!current || !hasLoggedRound(previous, current)) return;
     feedback.playSound(getRoundCue(current));
     if (isClutch(current)) feedback.playHaptic('heavy');
-    announceRound(current);
+    // Deferred, so that building the sentences does not delay the tap's render.
+    setTimeout(() => announceRound(current), 0);
   });
 
   useEffect(() => {

@@ -10,7 +10,7 @@ export const TIMER_DIGIT_EM = 0.63;
 export const TIMER_COLON_EM = 0.28;
 const TIMER_WIDTH_EM = 4 * TIMER_DIGIT_EM + TIMER_COLON_EM;
 const TIMER_HEIGHT_EM = 0.9;
-const TIMER_WIDTH_SHARE = 0.9;
+const TIMER_WIDTH_SHARE = 0.88;
 
 /** How far a wet hand can slide off a logging button and still complete the press. */
 export const PRESS_RETENTION_OFFSET = 96;
@@ -20,9 +20,9 @@ export const STATUS_COLUMN_SHARE = 0.56;
 
 /** `statusHeight` is an upper bound on the header, the gauge and their gaps. */
 const DENSITIES = {
-  regular: { gap: 12, gapTextSize: 31, markerSize: 30, maxTextScale: 1.4, statusHeight: 300 },
-  compact: { gap: 8, gapTextSize: 25, markerSize: 22, maxTextScale: 1.1, statusHeight: 215 },
-  minimal: { gap: 6, gapTextSize: 24, markerSize: 18, maxTextScale: 1, statusHeight: 150 },
+  regular: { gap: 12, markerSize: 30, maxTextScale: 1.4, statusHeight: 320 },
+  compact: { gap: 8, markerSize: 22, maxTextScale: 1.1, statusHeight: 240 },
+  minimal: { gap: 6, markerSize: 18, maxTextScale: 1, statusHeight: 150 },
 };
 
 /** The least content height for each density, and the content size at which `zoom` is 1. */
@@ -32,6 +32,8 @@ const BREAKPOINTS = {
 };
 
 const MAX_ZOOM = 1.5;
+const MAX_GAP_TEXT_SIZE = 31;
+const GAP_TEXT_WIDTH_SHARE = 0.084;
 /** The gauge's two detail texts share a row when the column is this wide per unit of text scale. */
 const SINGLE_ROW_WIDTH = 356;
 
@@ -68,6 +70,8 @@ export function calculateWorkoutLayout(viewport: Viewport, insets: EdgeInsets, f
         (height - sizes.statusHeight * zoom) / TIMER_HEIGHT_EM,
       )
     : (viewport.width * TIMER_WIDTH_SHARE) / TIMER_WIDTH_EM;
+  const areDetailsStacked = statusWidth < SINGLE_ROW_WIDTH * textScale;
+  const hasTracks = density !== 'minimal' || !isLandscape;
 
   return {
     isLandscape,
@@ -78,12 +82,14 @@ export function calculateWorkoutLayout(viewport: Viewport, insets: EdgeInsets, f
     /** The system text scale, limited to what fits, times `zoom`. */
     textScale,
     timerSize,
-    gapTextSize: sizes.gapTextSize * zoom,
+    gapTextSize: Math.min(statusWidth * GAP_TEXT_WIDTH_SHARE, MAX_GAP_TEXT_SIZE * zoom),
     markerSize: sizes.markerSize * zoom,
     isCompact: density !== 'regular',
-    areDetailsStacked: statusWidth < SINGLE_ROW_WIDTH * textScale,
     isUndoInline: density === 'minimal' && !isLandscape,
-    hasTracks: density !== 'minimal' || !isLandscape,
+    hasTracks,
+    /** False only on the smallest phones, in landscape and under the storage notice. */
+    hasDetails: hasTracks || !areDetailsStacked,
+    areDetailsStacked,
   };
 }
 
