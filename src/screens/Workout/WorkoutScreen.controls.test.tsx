@@ -145,9 +145,10 @@ test('rotation keeps the score and the time', async () => {
 
 test('rotation keeps the End early dialog open', async () => {
   await launchWorkout();
+  const viewport = screen.getByTestId('viewport');
   await pressButton('End early');
 
-  resizeViewport(844, 390);
+  fireEvent(viewport, 'layout', { nativeEvent: { layout: { width: 844, height: 390 } } });
 
   expect(screen.getByText(DIALOG_TITLE)).toBeOnTheScreen();
 });
