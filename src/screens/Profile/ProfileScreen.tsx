@@ -1,23 +1,27 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { PrimaryButton } from '../../components/PrimaryButton';
-import { Screen } from '../../components/Screen';
+import { contentColumnStyle, Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAppState } from '../../context/AppDataContext';
+import { spacing } from '../../theme/metrics';
 import type { RootScreenProps } from '../routes';
 import { PhotoEditor } from './PhotoEditor';
 import { ProfileFields } from './ProfileFields';
+import { useFieldScrolling } from './useFieldScrolling';
 import { useProfileForm } from './useProfileForm';
 
 export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
   const { t } = useTranslation();
   const isSetup = useAppState((state) => state.data.profile === null);
   const form = useProfileForm();
+  const scrollView = useRef<ScrollView>(null);
+  const { scrollToFocusedField, setFocusedField } = useFieldScrolling(scrollView);
   const isSaved = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -39,6 +43,7 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
 
   return (
     <Screen
+      isScrollable={false}
       header={<ScreenHeader title={t(isSetup ? 'profile.setupTitle' : 'profile.editTitle')} />}
       footer={
         <>
@@ -54,13 +59,20 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
         </>
       }
     >
-      <PhotoEditor nickname={form.nicknameText} photo={form.photo} />
-      <ProfileFields form={form} />
-      {isSetup && (
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t('profile.staysOnPhone')}
-        </AppText>
-      )}
+      <ScrollView
+        ref={scrollView}
+        keyboardShouldPersistTaps="handled"
+        onLayout={scrollToFocusedField}
+        contentContainerStyle={[contentColumnStyle, styles.content]}
+      >
+        <PhotoEditor nickname={form.nicknameText} photo={form.photo} />
+        <ProfileFields form={form} onFieldFocus={setFocusedField} />
+        {isSetup && (
+          <AppText variant="caption" color="textSecondary" align="center">
+            {t('profile.staysOnPhone')}
+          </AppText>
+        )}
+      </ScrollView>
       {blockedAction && (
         <Dialog
           title={t('profile.discard.title')}
@@ -75,3 +87,7 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+});
