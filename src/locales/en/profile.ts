@@ -1,10 +1,10 @@
 export const profile = {
   setupTitle: 'Your profile',
   editTitle: 'Edit profile',
-  staysOnPhone: 'No account needed. Outround keeps your profile on this phone.',
+  staysOnPhone: 'No account needed. It’s saved on this phone.',
   nickname: {
     label: 'Nickname',
-    hint: 'Up to {{limit}} characters. It appears on your share cards.',
+    hint: 'Up to {{limit}} characters, shown on share cards.',
     required: 'Enter a nickname.',
     tooLong: 'Use {{limit}} characters or fewer.',
   },

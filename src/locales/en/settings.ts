@@ -1,6 +1,6 @@
 export const settings = {
   profileSummary: '{{weight}} {{unit}} · Edit profile',
-  profileSummaryWithoutWeight: 'No weight set · Edit profile',
+  profileSummaryWithoutWeight: 'No weight · Edit profile',
   section: {
     appearance: 'Appearance',
     workout: 'During a workout',
@@ -11,14 +11,13 @@ export const settings = {
   theme: { label: 'Theme', light: 'Light', dark: 'Dark', system: 'System' },
   sounds: {
     label: 'Sounds',
-    description: 'Cues play only while Outround is on screen, even with the ringer off.',
+    description: 'Cues need Outround on screen. They play with the ringer off.',
   },
   vibration: 'Vibration',
   backup: {
     label: 'Back up',
-    description: 'Keep the file off this phone',
     last: 'Last: {{date}}',
-    never: 'Not yet',
+    never: 'None yet. Keep a copy off this phone.',
     failedTitle: 'Couldn’t back up',
     unrestorable: 'This backup couldn’t be restored later, so it wasn’t made. {{cause}}',
   },

@@ -4,7 +4,7 @@ export const backup: typeof english = {
   workouts_one: '운동 기록 {{total}}개',
   workouts_other: '운동 기록 {{total}}개',
   confirm: {
-    title: '이 백업으로 복원할까요?',
+    title: '복원할까요?',
     message: '이 휴대폰의 프로필, 설정, 운동 기록, 업적이 모두 백업 내용으로 바뀌어요.',
     incoming: '{{date}} 백업',
     current: '현재 이 휴대폰',

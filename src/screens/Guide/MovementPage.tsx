@@ -14,8 +14,8 @@ import { MuscleMap } from './MuscleMap';
 import { TARGET_AREAS } from './targetAreas';
 
 /** The approximate height of everything on the screen but the two pictures. */
-const FIXED_CONTENT_HEIGHT = 450;
-const SAFETY_NOTICE_HEIGHT = 110;
+const FIXED_CONTENT_HEIGHT = 440;
+const SAFETY_NOTICE_HEIGHT = 100;
 
 interface MovementPageProps {
   movement: Movement;

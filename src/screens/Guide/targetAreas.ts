@@ -2,7 +2,7 @@ import type { Slug } from 'react-native-body-highlighter';
 import type { MovementId } from '../../domain/constants';
 
 const AREA_MUSCLES = {
-  back: ['upper-back', 'trapezius'],
+  back: ['upper-back'],
   biceps: ['biceps'],
   chest: ['chest'],
   shoulders: ['deltoids'],

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Dialog } from '../../components/Dialog';
 import { Divider } from '../../components/Divider';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
@@ -22,21 +21,15 @@ function TaskRow({ isBusy, ...rowProps }: ListRowProps & { isBusy: boolean }) {
   return <ListRow aria-busy={isBusy} accessory={spinner} {...rowProps} />;
 }
 
-function LastBackupDate() {
+function useLastBackupText(): string {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const { lastBackupAt } = useAppData('settings');
   const currentYear = useToday().slice(0, 4);
-  const day = lastBackupAt === null ? null : getDayKey(lastBackupAt);
-  return (
-    <AppText variant="caption" color="textSecondary">
-      {day === null
-        ? t('settings.backup.never')
-        : t('settings.backup.last', {
-            date: formatDay(day, day.startsWith(currentYear) ? 'dayMonth' : 'dayMonthYear'),
-          })}
-    </AppText>
-  );
+  if (lastBackupAt === null) return t('settings.backup.never');
+  const day = getDayKey(lastBackupAt);
+  const date = formatDay(day, day.startsWith(currentYear) ? 'dayMonth' : 'dayMonthYear');
+  return t('settings.backup.last', { date });
 }
 
 function DeleteAllDialog({ onDismiss }: { onDismiss: () => void }) {
@@ -61,6 +54,7 @@ export function DataSection() {
   const { runningExport, exportBackup, exportCsv, failure, dismissFailure } = useDataExport();
   const restoreFlow = useRestoreFlow();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const lastBackupText = useLastBackupText();
   const isBusy = runningExport !== null || restoreFlow.isReading;
   return (
     <SettingsSection title={t('settings.section.data')}>
@@ -68,8 +62,7 @@ export function DataSection() {
         testID="settings-backup"
         icon="archive"
         label={t('settings.backup.label')}
-        description={t('settings.backup.description')}
-        value={<LastBackupDate />}
+        description={lastBackupText}
         isBusy={runningExport === 'backup'}
         disabled={isBusy}
         onPress={exportBackup}
