@@ -1,7 +1,7 @@
 import { MAX_LOGGED_ROUNDS, REPS_PER_ROUND, WORKOUT_DURATION_SEC } from './constants';
-import type { TapEvent } from './schemas';
+import type { Session, TapEvent } from './schemas';
 import { getTotalReps, type Score } from './score';
-import { summarizeTaps } from './session';
+import { getElapsedSeconds, summarizeTaps } from './session';
 
 export type Standing = 'ahead' | 'level' | 'behind';
 
@@ -33,6 +33,11 @@ export function calculateGap(score: Score, rivalRounds: number, elapsedSec: numb
   const lead = calculateLead(score, rivalRounds, elapsedSec);
   const rounds = Math.round(Math.abs(lead) * 10) / 10;
   return { standing: getStanding(Math.sign(lead) * rounds), rounds };
+}
+
+/** The gap at the second that the timer shows. */
+export function getSessionGap(session: Session): Gap {
+  return calculateGap(summarizeTaps(session.taps), session.rivalRounds, getElapsedSeconds(session));
 }
 
 /** Marker positions from 0 to 1, where 1 is the winning score or the trainee's, if that is higher. */

@@ -23,7 +23,7 @@ export const workout = {
   toWin: 'To win',
   moreReps_one: '{{count}} more rep',
   moreReps_other: '{{count}} more reps',
-  rivalBeaten: 'Rival passed',
+  rivalPassed: 'Rival passed',
   keepGoing: 'Keep going',
   lastRound: 'Last round {{duration}}',
   firstRound: 'First round',

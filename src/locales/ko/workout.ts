@@ -25,7 +25,7 @@ export const workout: typeof english = {
   toWin: '승리까지',
   moreReps_one: '{{count}}회 더',
   moreReps_other: '{{count}}회 더',
-  rivalBeaten: '라이벌 추월',
+  rivalPassed: '라이벌 추월',
   keepGoing: '끝까지 가요',
   lastRound: '직전 라운드 {{duration}}',
   firstRound: '첫 라운드',

@@ -17,7 +17,7 @@ import { TIMER_COLON_EM, TIMER_DIGIT_EM, useWorkoutLayout } from './workoutLayou
 
 const GLYPH_BOX_EM = 0.75;
 const PULSE_SCALE = 1.05;
-const PAUSED_OPACITY = 0.6;
+const PAUSED_OPACITY = 0.75;
 
 const TimerCell = memo(function TimerCell({ character }: { character: string }) {
   const { timerSize } = useWorkoutLayout();

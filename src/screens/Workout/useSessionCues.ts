@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../context/AppDataContext';
 import { useServices } from '../../context/ServicesContext';
 import { getClockCue, getRoundCue, getUnclampedElapsedMs, hasLoggedRound } from '../../domain/cues';
-import { calculateGap } from '../../domain/gauge';
+import { getSessionGap } from '../../domain/gauge';
 import type { Session } from '../../domain/schemas';
-import { getElapsedSeconds, isClutch, summarizeTaps } from '../../domain/session';
+import { isClutch, summarizeTaps } from '../../domain/session';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useScoreLabel } from '../../hooks/useScoreLabel';
 import { formatGap, formatRecordComparison } from './gaugeTexts';
@@ -25,8 +25,7 @@ export function useSessionCues(): void {
 
   function announceRound(session: Session) {
     const summary = summarizeTaps(session.taps);
-    const gap = calculateGap(summary, session.rivalRounds, getElapsedSeconds(session));
-    const sentences = [getScoreLabel(summary), formatGap(t, gap)];
+    const sentences = [getScoreLabel(summary), formatGap(t, getSessionGap(session))];
     if (session.rivalMode === 'best' && recordRoundTimes) {
       sentences.push(formatRecordComparison(t, summary.roundTimes, recordRoundTimes));
     }
