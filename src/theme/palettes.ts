@@ -56,7 +56,6 @@ const INK = '#0B1120';
 const SHARED_COLORS = {
   accent: '#F97316',
   accentGradient: ['#F97316', '#FB923C'],
-  accentSoft: '#FDBA74',
   onAccent: INK,
   rival: '#00C2FF',
   danger: '#DC2626',
@@ -82,6 +81,7 @@ export const lightPalette: Palette = {
   restingMuscle: '#CBD5E1',
   text: INK,
   textSecondary: '#5B6474',
+  accentSoft: '#FDBA74',
   accentText: '#B43C0B',
   accentTint: '#FEE7D6',
   rivalText: '#0369A1',
@@ -109,6 +109,7 @@ export const darkPalette: Palette = {
   restingMuscle: '#3E4A63',
   text: '#F8FAFC',
   textSecondary: '#A3ADBF',
+  accentSoft: '#A5541F',
   accentText: '#FB923C',
   accentTint: '#35221F',
   rivalText: '#00C2FF',
