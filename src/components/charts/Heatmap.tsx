@@ -14,7 +14,6 @@ import { useChartLayout } from './useChartLayout';
 const CELL_GAP = 3;
 const CELL_RADIUS = 4;
 const LEVELS = Array.from({ length: MAX_ACTIVITY_LEVEL + 1 }, (_, level) => level);
-const LABELLED_WEEKDAY_INDEXES = [0, 2, 4, 6];
 
 interface HeatmapProps {
   /** Consecutive days, starting on a Monday. */
@@ -49,25 +48,22 @@ export function Heatmap({ days, today, description }: HeatmapProps) {
   const plotTop = labelHeight + CELL_GAP;
   const cells = days.map((activityDay, index) => ({
     ...activityDay,
-    index,
     left: plotLeft + Math.floor(index / DAYS_PER_WEEK) * pitch,
     top: plotTop + (index % DAYS_PER_WEEK) * pitch,
   }));
   const getCellsPath = (selectedCells: typeof cells) =>
     selectedCells.map(({ left, top }) => getRoundedSquarePath(left, top, cellSize)).join('');
 
-  const weekdayLabels = cells
-    .filter(({ index }) => LABELLED_WEEKDAY_INDEXES.includes(index))
-    .map(({ day, top }): ChartLabelProps => ({
-      text: formatDay(day, 'narrowWeekday'),
-      x: plotLeft / 2,
-      y: top + cellSize / 2,
-    }));
+  const weekdayLabels = cells.slice(0, DAYS_PER_WEEK).map(({ day, top }): ChartLabelProps => ({
+    text: formatDay(day, 'narrowWeekday'),
+    x: plotLeft / 2,
+    y: top + cellSize / 2,
+  }));
   const monthLabels = cells
     .filter(({ day }) => day.endsWith('-01'))
     .map(({ day, left }): ChartLabelProps => ({
       text: formatDay(day, 'month'),
-      x: left + cellSize / 2,
+      x: Math.min(left + cellSize / 2, plotRight - labelHeight / 2),
       y: labelHeight / 2,
     }));
 

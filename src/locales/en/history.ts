@@ -2,7 +2,7 @@ export const history = {
   hasNote: 'has a note',
   empty: {
     title: 'No workouts yet',
-    hint: 'Every race you run is kept here, round by round.',
+    hint: 'Every race is kept here, round by round.',
   },
   delete: {
     title: 'Delete this workout?',

@@ -12,7 +12,7 @@ export const stats = {
   rounds_other: '{{value}} rounds',
   roundsUnit_one: 'round',
   roundsUnit_other: 'rounds',
-  calories: '{{value}} estimated kcal',
+  calories: '{{value}}\u00A0estimated\u00A0kcal',
   noWorkouts: 'No workouts',
   recent: {
     title: 'Compare recent',

@@ -13,7 +13,7 @@ export const stats: typeof english = {
   rounds_other: '{{value}}라운드',
   roundsUnit_one: '라운드',
   roundsUnit_other: '라운드',
-  calories: '추정 {{value}}kcal',
+  calories: '추정\u00A0{{value}}kcal',
   noWorkouts: '운동 기록 없음',
   recent: {
     title: '최근 기록 비교',

@@ -10,7 +10,7 @@ import { HistoryRow } from './HistoryRow';
 import { MonthHeader } from './MonthHeader';
 
 /** About one screen of items. The list renders the rest in batches as they come near. */
-const INITIAL_ITEM_COUNT = 9;
+const INITIAL_ITEM_COUNT = 10;
 
 type HistoryItem = PeriodSummary | Workout;
 

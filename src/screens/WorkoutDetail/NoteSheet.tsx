@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import * as v from 'valibot';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -15,6 +14,7 @@ export function NoteSheet({ workout, onDismiss }: { workout: Workout; onDismiss:
   const { t } = useTranslation();
   const { setNote } = useAppActions();
   const { note: savedNote = '' } = workout;
+  const [initialText, setInitialText] = useState(savedNote);
   const [draft, setDraft] = useState(savedNote);
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
   const result = v.safeParse(NoteSchema, draft);
@@ -27,48 +27,52 @@ export function NoteSheet({ workout, onDismiss }: { workout: Workout; onDismiss:
     onDismiss();
   };
   const requestDismissal = () => {
-    Keyboard.dismiss();
     if (normalizedDraft === savedNote) onDismiss();
     else setIsDiscardDialogOpen(true);
   };
+  const resumeEditing = () => {
+    setInitialText(draft);
+    setIsDiscardDialogOpen(false);
+  };
 
+  // The dialog replaces the sheet, since screen readers support one modal view at a time.
+  if (isDiscardDialogOpen) {
+    return (
+      <Dialog
+        title={t('detail.note.discard.title')}
+        message={t('detail.note.discard.message')}
+        confirmLabel={t('detail.note.discard.confirm')}
+        cancelLabel={t('detail.note.discard.cancel')}
+        isDestructive
+        onConfirm={onDismiss}
+        onDismiss={resumeEditing}
+      />
+    );
+  }
   return (
-    <>
-      <Sheet
-        title={t('detail.note.title')}
-        onDismiss={requestDismissal}
-        footer={
-          <Button
-            variant="filled"
-            label={t('common.save')}
-            disabled={!result.success}
-            onPress={saveNote}
-          />
-        }
-      >
-        {/* Uncontrolled: a sheet renders one pass late, and a stale `value` would rewrite the text. */}
-        <TextField
-          label={t('detail.note.label')}
-          placeholder={t('detail.note.placeholder')}
-          hint={t('detail.note.counter', counts)}
-          error={result.success ? undefined : t('detail.note.tooLong', counts)}
-          defaultValue={savedNote}
-          onChangeText={setDraft}
-          multiline
-          autoFocus
+    <Sheet
+      title={t('detail.note.title')}
+      onDismiss={requestDismissal}
+      footer={
+        <Button
+          variant="filled"
+          label={t('common.save')}
+          disabled={!result.success}
+          onPress={saveNote}
         />
-      </Sheet>
-      {isDiscardDialogOpen && (
-        <Dialog
-          title={t('detail.note.discard.title')}
-          message={t('detail.note.discard.message')}
-          confirmLabel={t('detail.note.discard.confirm')}
-          cancelLabel={t('detail.note.discard.cancel')}
-          isDestructive
-          onConfirm={onDismiss}
-          onDismiss={() => setIsDiscardDialogOpen(false)}
-        />
-      )}
-    </>
+      }
+    >
+      {/* Uncontrolled: a sheet renders one pass late, and a stale `value` would rewrite the text. */}
+      <TextField
+        label={t('detail.note.label')}
+        placeholder={t('detail.note.placeholder')}
+        hint={t('detail.note.counter', counts)}
+        error={result.success ? undefined : t('detail.note.tooLong', counts)}
+        defaultValue={initialText}
+        onChangeText={setDraft}
+        multiline
+        autoFocus
+      />
+    </Sheet>
   );
 }

@@ -14,7 +14,11 @@ export function ScoreSummary({ workout, isBest }: { workout: Workout; isBest: bo
   const { formatDate, formatTime } = useFormatters();
   const { startedAt, completed, adjusted = false, pausedSec = 0 } = workout;
   const wasPaused = pausedSec > 0;
-  const rivalRounds = t('common.rounds', { count: workout.rivalRounds });
+  const caption = [
+    t('stats.roundsUnit', { count: workout.rounds }),
+    t(`common.versusRival.${workout.rivalMode}`),
+    workout.rivalRounds,
+  ];
   return (
     <View style={styles.summary}>
       <View style={styles.scoreRow}>
@@ -22,7 +26,7 @@ export function ScoreSummary({ workout, isBest }: { workout: Workout; isBest: bo
         <VerdictChip verdict={workout.verdict} />
       </View>
       <AppText variant="label" size={14}>
-        {`${t(`common.versusRival.${workout.rivalMode}`)} · ${rivalRounds}`}
+        {caption.join(' · ')}
       </AppText>
       <AppText variant="caption" color="textSecondary">
         {t('detail.startedAt', {
