@@ -16,7 +16,7 @@ export const stats = {
   noWorkouts: 'No workouts',
   recent: {
     title: 'Compare recent',
-    caption_one: 'your first workout',
+    caption_one: '{{count}} workout',
     caption_other: 'last {{count}} workouts',
     description: 'Recent workouts against the Beast’s {{beastRounds}} rounds. {{scores}}.',
   },

@@ -17,7 +17,7 @@ export const stats: typeof english = {
   noWorkouts: '운동 기록 없음',
   recent: {
     title: '최근 기록 비교',
-    caption_one: '첫 운동',
+    caption_one: '최근 {{count}}회',
     caption_other: '최근 {{count}}회',
     description: '비스트의 {{beastRounds}}라운드와 비교한 최근 기록이에요. {{scores}}.',
   },

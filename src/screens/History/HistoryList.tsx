@@ -80,7 +80,7 @@ export function HistoryList({ workouts }: { workouts: readonly Workout[] }) {
         renderItem={renderItem}
         initialNumToRender={INITIAL_ITEM_COUNT}
         maxToRenderPerBatch={6}
-        windowSize={7}
+        windowSize={5}
         onScrollBeginDrag={() => setSwipedRow(null)}
         style={styles.list}
         contentContainerStyle={[contentColumnStyle, { paddingBottom: bottomPadding }]}

@@ -29,22 +29,23 @@ export const HistoryRow = memo(function HistoryRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const isTouchSwipeRef = useRef(false);
+  // A touch that swipes the row, or closes it again, must not also open the workout.
+  const shouldIgnorePressRef = useRef(false);
   // The button is mounted only while revealed: rows stay cheap, and it cannot be focused unseen.
   const [isRevealed, setIsRevealed] = useState(false);
 
   const handleSwipeStart = () => {
-    isTouchSwipeRef.current = true;
+    shouldIgnorePressRef.current = true;
     setIsRevealed(true);
     onSwipeStart(swipeableRef.current);
   };
   const handleTouchStart = () => {
-    isTouchSwipeRef.current = false;
+    shouldIgnorePressRef.current = isRevealed;
     return false;
   };
   const handlePress = () => {
-    if (!isTouchSwipeRef.current) onOpen(workout);
-    isTouchSwipeRef.current = false;
+    if (!shouldIgnorePressRef.current) onOpen(workout);
+    shouldIgnorePressRef.current = false;
   };
   const renderDeleteAction = () => (
     <View style={styles.actions}>

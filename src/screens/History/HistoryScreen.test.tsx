@@ -97,6 +97,16 @@ test('the touch that swipes a row does not open it', async () => {
   expect(screen.queryByText('Round splits')).not.toBeOnTheScreen();
 });
 
+test('a tap on a swiped row does not open it', async () => {
+  await openHistory([buildWorkout()]);
+  await startSwipe(screen.getByTestId('history-row'));
+
+  fireEvent(screen.getByTestId('history-row'), 'startShouldSetResponderCapture');
+  await pressTestId('history-row');
+
+  expect(screen.queryByText('Round splits')).not.toBeOnTheScreen();
+});
+
 test('a swipe, Delete and a confirmation remove the workout', async () => {
   const workouts = buildDailyWorkouts([{ rounds: 9 }, { rounds: 11 }]);
   const services = await openHistory(workouts);
