@@ -22,6 +22,9 @@ export interface PersonalBests {
   mostWorkoutsInMonth: { month: PeriodKey; workoutCount: number } | undefined;
 }
 
+const getRounds = (workout: Workout) => workout.rounds;
+const getCalories = (workout: Workout) => workout.calories;
+
 function groupByPeriodKey(workouts: readonly Workout[], period: Period) {
   return groupBy(workouts, ({ startedAt }) => getPeriodKey(getDayKey(startedAt), period));
 }
@@ -30,8 +33,8 @@ function summarizePeriod(key: PeriodKey, workouts: Workout[] = []): PeriodSummar
   return {
     key,
     workouts,
-    rounds: sumBy(workouts, (workout) => workout.rounds),
-    calories: sumBy(workouts, (workout) => workout.calories),
+    rounds: sumBy(workouts, getRounds),
+    calories: sumBy(workouts, getCalories),
   };
 }
 
@@ -84,17 +87,16 @@ export function findPersonalBests(workouts: readonly Workout[]): PersonalBests {
   const completedWorkouts = workouts.filter((workout) => workout.completed);
   const fastestWorkout = minBy(completedWorkouts, (workout) => workout.roundTimes[0]);
   const durationSec = fastestWorkout?.roundTimes[0];
-  const months = groupWorkoutsByPeriod(completedWorkouts, 'month');
-  const bestMonth = maxBy(months, (month) => month.workouts.length);
+  const months = groupByPeriodKey(completedWorkouts, 'month');
+  const monthCounts = Object.keys(months)
+    .sort()
+    .map((month) => ({ month, workoutCount: months[month]?.length ?? 0 }));
   return {
     mostRounds: findBestWorkout(workouts),
     fastestFirstRound:
       fastestWorkout && durationSec !== undefined
         ? { workout: fastestWorkout, durationSec }
         : undefined,
-    mostWorkoutsInMonth: bestMonth && {
-      month: bestMonth.key,
-      workoutCount: bestMonth.workouts.length,
-    },
+    mostWorkoutsInMonth: maxBy(monthCounts, 'workoutCount'),
   };
 }
