@@ -8,7 +8,7 @@ export const target: typeof english = {
   equalToBest: '최고 기록과 같아요',
   rangeStart: '최고 {{rounds}}',
   pace: '라운드당\n승리 페이스',
-  roundsToWin: '승리에 필요한\n라운드',
+  roundsToWin: '승리 기준\n라운드',
   repsToWin: '20분 동안\n총 횟수',
   hint: '바꾸기 전까지 이 목표가 라이벌이 돼요.',
   currentRival: '현재 상대: {{name}} · {{rounds}}',
@@ -16,7 +16,7 @@ export const target: typeof english = {
   unlocked: {
     title: '라이벌 잠금 해제',
     message:
-      '비스트를 이겼어요! 이제 라이벌은 나의 최고 기록인 {{rounds}}예요. 그대로 대결하거나 더 높은 목표를 세워 보세요.',
+      '비스트를 이겼어요!\n새 라이벌은 내 기록 {{rounds}}예요.\n더 높은 목표도 세울 수 있어요.',
     later: '나중에',
   },
 };

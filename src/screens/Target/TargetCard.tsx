@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Stepper } from '../../components/Stepper';
+import { useIsLargeText } from '../../context/AccessibilityContext';
 import { useViewport } from '../../context/ViewportContext';
 import { useBestWorkout } from '../../hooks/useBestWorkout';
 import { radii, spacing } from '../../theme/metrics';
@@ -22,7 +23,8 @@ interface TargetCardProps {
 export function TargetCard({ range, targetRounds, onChange }: TargetCardProps) {
   const { t } = useTranslation();
   const hasBest = useBestWorkout() !== undefined;
-  const isCompact = useViewport().height < COMPACT_VIEWPORT_HEIGHT;
+  const isLargeText = useIsLargeText();
+  const isCompact = useViewport().height < COMPACT_VIEWPORT_HEIGHT || isLargeText;
   const extraRounds = targetRounds - range.min;
   const comparison =
     extraRounds === 0 ? t('target.equalToBest') : t('target.aboveBest', { count: extraRounds });
