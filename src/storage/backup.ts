@@ -63,6 +63,12 @@ export function serializeBackup(
   });
 }
 
+/** The limit that a restore of the serialised `text` would exceed, if any. */
+export function findExceededLimit(text: string, workoutCount: number): RefusalCause | null {
+  if (workoutCount > MAX_WORKOUT_COUNT) return { kind: 'tooManyWorkouts' };
+  return new TextEncoder().encode(text).length > MAX_BACKUP_BYTES ? { kind: 'tooLarge' } : null;
+}
+
 function createRefusal(cause: RefusalCause): ParseBackupResult {
   return { isValid: false, cause };
 }

@@ -5,7 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 import { getDayKey, toLocalTimestamp } from '../../domain/dates';
 import { useBackupTexts } from '../../hooks/useBackupTexts';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
-import { parseBackup, serializeBackup } from '../../storage/backup';
+import { findExceededLimit, serializeBackup } from '../../storage/backup';
 import { serializeCsv } from '../../storage/csv';
 
 type ExportKind = 'backup' | 'csv';
@@ -29,10 +29,8 @@ export function useDataExport() {
     const settings = { ...data.settings, lastBackupAt: exportedAt };
     const text = serializeBackup({ ...data, settings }, photoBase64, exportedAt);
 
-    const result = parseBackup(new TextEncoder().encode(text));
-    if (!result.isValid) {
-      return t('settings.backup.unrestorable', { cause: describeCause(result.cause) });
-    }
+    const cause = findExceededLimit(text, data.workouts.length);
+    if (cause) return t('settings.backup.unrestorable', { cause: describeCause(cause) });
     const fileName = `outround-backup-${getDayKey(exportedAt)}.json`;
     await sharing.shareText({ fileName, mimeType: 'application/json', text });
     actions.updateSettings({ lastBackupAt: exportedAt });
