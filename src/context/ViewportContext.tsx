@@ -7,6 +7,9 @@ export interface Viewport {
   height: number;
 }
 
+/** Below this height, screens shrink their pictures so that the main action needs no scrolling. */
+export const SHORT_VIEWPORT_HEIGHT = 760;
+
 const ViewportContext = createContext<Viewport | null>(null);
 
 /** Measures the area that screens can use, which is less than the window while a notice shows. */
@@ -25,6 +28,10 @@ export function ViewportProvider({ children }: PropsWithChildren) {
 
 export function useViewport(): Viewport {
   return useRequiredContext(ViewportContext, 'ViewportContext');
+}
+
+export function useIsShortViewport(): boolean {
+  return useViewport().height < SHORT_VIEWPORT_HEIGHT;
 }
 
 const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -82,7 +82,12 @@ function PhaseNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Guide" component={GuideScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
-        <Stack.Screen name="Countdown" component={CountdownScreen} />
+        {/* A back swipe removes the screen only when it ends, by when the workout could have started. */}
+        <Stack.Screen
+          name="Countdown"
+          component={CountdownScreen}
+          options={{ gestureEnabled: false }}
+        />
         <Stack.Screen
           name="Workout"
           component={WorkoutScreen}

@@ -37,7 +37,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const useStyles = createStylesHook((palette) => ({
   // The container includes the raised Home button: Android ignores touches outside a parent.
-  container: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   background: {
     position: 'absolute',
     top: HOME_BUTTON_RISE,

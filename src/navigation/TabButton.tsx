@@ -62,7 +62,7 @@ export function TabButton({ name, isSelected, onPress }: TabButtonProps) {
         color={color}
         align="center"
         numberOfLines={1}
-        style={styles.label}
+        style={name === 'Achievements' && styles.wideLabel}
       >
         {label}
       </AppText>
@@ -93,5 +93,5 @@ const useStyles = createStylesHook((palette) => ({
   },
   selectedHomeButton: { backgroundColor: palette.accent },
   // The longest label is wider than its tab and extends into its neighbours' margins.
-  label: { width: 96, maxWidth: 96, pointerEvents: 'none' },
+  wideLabel: { width: 96, maxWidth: 96, pointerEvents: 'none' },
 }));

@@ -1,15 +1,13 @@
 import clamp from 'lodash/clamp';
-import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Screen, useBottomPadding } from '../../components/Screen';
 import { useIsLargeText } from '../../context/AccessibilityContext';
-import { useViewport } from '../../context/ViewportContext';
+import { SHORT_VIEWPORT_HEIGHT, useViewport } from '../../context/ViewportContext';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useRival } from '../../hooks/useRival';
 import { MAX_CONTENT_WIDTH, spacing } from '../../theme/metrics';
-import type { RootScreenProps } from '../routes';
 import { Briefing } from './Briefing';
 import { CountdownRing } from './CountdownRing';
 import { VersusIntro } from './VersusIntro';
@@ -25,7 +23,7 @@ function getSizes(width: number, height: number, isLargeText: boolean) {
       ringSize: Math.min(height - 64, width * 0.4),
     };
   }
-  const isCompact = height < 760;
+  const isCompact = height < SHORT_VIEWPORT_HEIGHT;
   // The height of everything but the ring.
   const reservedHeight = (isCompact ? 370 : 500) + (isLargeText ? 80 : 0);
   return {
@@ -34,7 +32,7 @@ function getSizes(width: number, height: number, isLargeText: boolean) {
   };
 }
 
-export function CountdownScreen({ navigation }: RootScreenProps<'Countdown'>) {
+export function CountdownScreen() {
   const { t } = useTranslation();
   const { width, height } = useViewport();
   const { avatarSize, ringSize } = getSizes(width, height, useIsLargeText());
@@ -42,8 +40,6 @@ export function CountdownScreen({ navigation }: RootScreenProps<'Countdown'>) {
   const rival = useRival();
   const { remainingSec, cancelCountdown } = useCountdown();
   useKeepAwake();
-  // A back swipe removes the screen only after the gesture, by when the workout could have started.
-  useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
   const intro = <VersusIntro rival={rival} avatarSize={avatarSize} />;
   const ring = <CountdownRing remainingSec={remainingSec} size={ringSize} />;

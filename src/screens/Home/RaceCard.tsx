@@ -11,16 +11,13 @@ import { ScoreText } from '../../components/ScoreText';
 import { StartButton } from '../../components/StartButton';
 import { useIsLargeText } from '../../context/AccessibilityContext';
 import { useAppData } from '../../context/AppDataContext';
-import { useViewport } from '../../context/ViewportContext';
+import { useIsShortViewport } from '../../context/ViewportContext';
 import { isTargetBeaten } from '../../domain/rival';
 import { useBestWorkout } from '../../hooks/useBestWorkout';
 import { useRival } from '../../hooks/useRival';
 import { useTrainee } from '../../hooks/useTrainee';
 import { MIN_TARGET_SIZE, radii, spacing } from '../../theme/metrics';
 import { MovementRow } from './MovementRow';
-
-/** Below this height Start comes before the movements, so that it shows without scrolling. */
-const COMPACT_VIEWPORT_HEIGHT = 760;
 
 function ScoreCaption({ text }: { text: string }) {
   return (
@@ -39,7 +36,7 @@ export function RaceCard() {
   const bestWorkout = useBestWorkout();
   const hasBeatenTarget = isTargetBeaten(rivalState, bestWorkout);
   const isLargeText = useIsLargeText();
-  const isCompact = useViewport().height < COMPACT_VIEWPORT_HEIGHT || isLargeText;
+  const isCompact = useIsShortViewport() || isLargeText;
   const startButton = <StartButton testID="home-start" />;
 
   return (

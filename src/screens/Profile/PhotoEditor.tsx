@@ -5,17 +5,15 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { createStylesHook, usePalette } from '../../context/ThemeContext';
-import { useViewport } from '../../context/ViewportContext';
+import { useIsShortViewport } from '../../context/ViewportContext';
 import { radii, spacing } from '../../theme/metrics';
 import type { PhotoDraft } from './usePhotoDraft';
-
-const SHORT_VIEWPORT_HEIGHT = 700;
 
 export function PhotoEditor({ nickname, photo }: { nickname: string; photo: PhotoDraft }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const avatarSize = useViewport().height < SHORT_VIEWPORT_HEIGHT ? 84 : 132;
+  const avatarSize = useIsShortViewport() ? 84 : 132;
   return (
     <View style={styles.editor}>
       <View style={styles.avatar}>

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { getVerdictAppearance } from '../../components/verdictAppearance';
-import { useViewport } from '../../context/ViewportContext';
+import { useIsShortViewport, useViewport } from '../../context/ViewportContext';
 import type { Workout } from '../../domain/schemas';
 import { useEntranceProgress } from '../../hooks/useEntranceProgress';
 import { MAX_CONTENT_WIDTH, spacing } from '../../theme/metrics';
@@ -12,9 +12,6 @@ import { TONES } from '../../theme/palettes';
 import { Confetti } from './Confetti';
 import { VerdictEmblem } from './VerdictEmblem';
 import { useVerdictSummary } from './useVerdictSummary';
-
-/** Below this height the hero shrinks, so that the score shows without scrolling. */
-const COMPACT_VIEWPORT_HEIGHT = 700;
 
 export function VerdictHero({ workout }: { workout: Workout }) {
   const { t } = useTranslation();
@@ -25,7 +22,7 @@ export function VerdictHero({ workout }: { workout: Workout }) {
     opacity: progress.get(),
     transform: [{ translateY: 14 * (1 - progress.get()) }],
   }));
-  const isCompact = viewport.height < COMPACT_VIEWPORT_HEIGHT;
+  const isCompact = useIsShortViewport();
   const emblemSize = isCompact ? 88 : 132;
   const verdictSize = isCompact ? 44 : 60;
   return (

@@ -7,12 +7,9 @@ import { Chip } from '../../components/Chip';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Stepper } from '../../components/Stepper';
 import { useIsLargeText } from '../../context/AccessibilityContext';
-import { useViewport } from '../../context/ViewportContext';
+import { useIsShortViewport } from '../../context/ViewportContext';
 import { useBestWorkout } from '../../hooks/useBestWorkout';
 import { radii, spacing } from '../../theme/metrics';
-
-/** Below this height the avatar is left out, so that the pace shows without scrolling. */
-const COMPACT_VIEWPORT_HEIGHT = 700;
 
 interface TargetCardProps {
   range: { min: number; max: number };
@@ -24,7 +21,7 @@ export function TargetCard({ range, targetRounds, onChange }: TargetCardProps) {
   const { t } = useTranslation();
   const hasBest = useBestWorkout() !== undefined;
   const isLargeText = useIsLargeText();
-  const isCompact = useViewport().height < COMPACT_VIEWPORT_HEIGHT || isLargeText;
+  const isCompact = useIsShortViewport() || isLargeText;
   const extraRounds = targetRounds - range.min;
   const comparison =
     extraRounds === 0 ? t('target.equalToBest') : t('target.aboveBest', { count: extraRounds });
