@@ -24,6 +24,7 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'bench', testDir: 'bench' },
   ],
   webServer: { command: `sirv dev/dist --host 127.0.0.1 --port ${port} --quiet`, url: baseURL },
 });
