@@ -10,12 +10,10 @@ const { pickFile } = createFilePickerService();
 
 beforeEach(() => {
   files.set('content://backup', '{}');
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: 'content://backup', name: 'backup (1)' }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'content://backup', name: 'backup (1)' }],
+  });
 });
 
 test('a file of any type can be picked, and Android does not copy it', async () => {

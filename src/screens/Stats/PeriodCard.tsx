@@ -42,7 +42,7 @@ export function PeriodCard({ workouts, period, selectedDay, today, onSelectDay }
   };
 
   return (
-    <Card style={styles.card}>
+    <Card testID="stats-period" style={styles.card}>
       <View style={styles.header}>
         <AppText
           variant="overline"
