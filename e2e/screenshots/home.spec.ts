@@ -16,3 +16,14 @@ defineScene('home-read-error', {
   data: getSampleData('beginner'),
   extraValues: { 'outround/session/damaged': '{' },
 });
+defineScene('render-error', {
+  data: getSampleData('beginner'),
+  prepare: async (page) => {
+    await page.evaluate(() => {
+      // React logs the error that this scene provokes.
+      console.error = () => {};
+      Reflect.deleteProperty(Intl, 'NumberFormat');
+    });
+    await page.getByTestId('tab-stats').click();
+  },
+});

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createSampleData, type SampleName, SAMPLES } from '../../dev/samples/sampleHistories';
 import { type AppData, INITIAL_DATA } from '../../src/domain/appData';
+import type { Settings } from '../../src/domain/schemas';
 import { en } from '../../src/locales/en';
 import { ko } from '../../src/locales/ko';
 import { NOW_MS } from '../../test/builders';
@@ -41,7 +42,7 @@ interface SceneOptions extends Omit<PreviewOptions, 'fontScale'> {
   /** Captured in addition to the phone. */
   devices?: DeviceName[];
   /** Leads from the first screen to the state to capture. `texts` is in the scene's language. */
-  prepare?: (page: Page, texts: typeof en) => Promise<unknown>;
+  prepare?: (page: Page, texts: typeof en, settings: Settings) => Promise<unknown>;
   /** The wait for animations before the capture. */
   settleMs?: number;
 }
@@ -69,12 +70,9 @@ export function defineScene(
         await page.setViewportSize({ width, height });
         const devtools = await page.context().newCDPSession(page);
         await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-        await openPreview(page, {
-          ...previewOptions,
-          fontScale,
-          data: { ...data, settings: { ...data.settings, language, theme } },
-        });
-        await prepare?.(page, language === 'ko' ? ko : en);
+        const settings = { ...data.settings, language, theme };
+        await openPreview(page, { ...previewOptions, fontScale, data: { ...data, settings } });
+        await prepare?.(page, language === 'ko' ? ko : en, settings);
         await page.waitForTimeout(settleMs);
         await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });
       });

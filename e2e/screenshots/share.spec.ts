@@ -44,3 +44,12 @@ defineScene('share-ended-early-no-calories', {
     await page.getByRole('switch', { name: texts.share.showCalories }).click();
   },
 });
+defineScene('share-failed', {
+  ...getResultOptions(9),
+  prepare: async (page, texts) => {
+    await openShareCard(page, texts);
+    await page.evaluate(() => Reflect.deleteProperty(HTMLCanvasElement.prototype, 'toDataURL'));
+    await page.getByRole('button', { name: texts.share.action, exact: true }).click();
+    await page.getByText(texts.share.failed).waitFor();
+  },
+});

@@ -1,4 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useIsPastFirstFrame } from '../components/Deferred';
 import { AchievementsScreen } from '../screens/Achievements/AchievementsScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
@@ -14,6 +16,11 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
+  // At 0:00 the tabs mount underneath Result, whose first frame does not have to wait for them.
+  const isFocused = useIsFocused();
+  const isPastFirstFrame = useIsPastFirstFrame();
+  if (!isFocused && !isPastFirstFrame) return null;
+
   return (
     <Tabs.Navigator
       initialRouteName="Home"

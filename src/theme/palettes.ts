@@ -92,7 +92,7 @@ export const lightPalette: Palette = {
   dangerTint: '#FDE8E8',
   goldText: '#8F5706',
   goldTint: '#FBEFD5',
-  backdrop: 'rgba(11, 17, 32, 0.5)',
+  backdrop: 'rgba(11, 17, 32, 0.36)',
   cardShadow: '0px 6px 16px rgba(249, 115, 22, 0.09)',
 };
 

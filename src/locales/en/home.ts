@@ -1,5 +1,6 @@
 export const home = {
   greeting: 'Ready, {{nickname}}?',
+  shortGreeting: 'Ready to race?',
   todaysRace: 'Today’s race',
   duration: '20 minutes',
   setTarget: 'Set target',

@@ -26,7 +26,7 @@ export const common: typeof english = {
   movementReps: { pullUps: '풀업 5회', pushUps: '푸시업 10회', squats: '스쿼트 15회' },
   calories: {
     estimated: '추정 kcal',
-    defaultWeight: '추정 kcal (기본 체중)',
+    defaultWeight: '추정 kcal\n(기본 체중)',
   },
   averageRound: '라운드 평균',
   safety: {

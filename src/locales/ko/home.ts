@@ -2,6 +2,7 @@ import type { home as english } from '../en/home';
 
 export const home: typeof english = {
   greeting: '{{nickname}} 님, 준비됐나요?',
+  shortGreeting: '준비됐나요?',
   todaysRace: '오늘의 대결',
   duration: '20분',
   setTarget: '목표 설정',

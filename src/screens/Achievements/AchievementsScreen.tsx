@@ -2,6 +2,7 @@ import chunk from 'lodash/chunk';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsPastFirstFrame } from '../../components/Deferred';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { useFontScale } from '../../context/AccessibilityContext';
@@ -16,6 +17,8 @@ import { SummaryCard } from './SummaryCard';
 
 /** The viewport width, at the default text size, that three columns need. */
 const MIN_THREE_COLUMN_WIDTH = 340;
+/** About one screen of tiles. */
+const INITIAL_ROW_COUNT = 4;
 
 export function AchievementsScreen() {
   const { t } = useTranslation();
@@ -25,12 +28,16 @@ export function AchievementsScreen() {
   const [selectedId, setSelectedId] = useState<AchievementId | null>(null);
   const selectedStatus = statuses.find(({ definition }) => definition.id === selectedId);
   const columnCount = useViewport().width / useFontScale() >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
+  const rows = chunk(statuses, columnCount).slice(
+    0,
+    useIsPastFirstFrame() ? undefined : INITIAL_ROW_COUNT,
+  );
 
   return (
     <Screen header={<TabHeader title={t('common.tabs.Achievements')} />}>
       <SummaryCard statuses={statuses} />
       <View style={styles.grid}>
-        {chunk(statuses, columnCount).map((rowStatuses, rowIndex) => (
+        {rows.map((rowStatuses, rowIndex) => (
           <View key={rowIndex} style={styles.row}>
             {rowStatuses.map((status) => (
               <View key={status.definition.id} style={styles.cell}>

@@ -2,6 +2,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useIsPastFirstFrame } from '../../components/Deferred';
 import { DeleteWorkoutDialog } from '../../components/DeleteWorkoutDialog';
 import { contentColumnStyle, useBottomPadding } from '../../components/Screen';
 import type { Workout } from '../../domain/schemas';
@@ -35,6 +36,7 @@ export function HistoryList({ workouts }: { workouts: readonly Workout[] }) {
   const [workoutToDelete, setWorkoutToDelete] = useState<Workout | null>(null);
   const listRef = useRef<FlatList<HistoryItem>>(null);
   const swipedRowRef = useRef<SwipeableMethods | null>(null);
+  const isPastFirstFrame = useIsPastFirstFrame();
   useScrollToTop(listRef);
 
   /** At most one row is open: this closes the previous one. */
@@ -63,12 +65,13 @@ export function HistoryList({ workouts }: { workouts: readonly Workout[] }) {
       ) : (
         <HistoryRow
           workout={item}
+          isSwipeable={isPastFirstFrame}
           onOpen={openWorkout}
           onDelete={requestDeletion}
           onSwipeStart={setSwipedRow}
         />
       ),
-    [openWorkout, requestDeletion, setSwipedRow],
+    [isPastFirstFrame, openWorkout, requestDeletion, setSwipedRow],
   );
 
   return (

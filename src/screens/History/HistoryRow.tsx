@@ -14,6 +14,8 @@ import { WorkoutCard } from './WorkoutCard';
 
 interface HistoryRowProps {
   workout: Workout;
+  /** False in the list's first frame: the swipe handling costs more to mount than the card. */
+  isSwipeable: boolean;
   onOpen: (workout: Workout) => void;
   onDelete: (workout: Workout) => void;
   onSwipeStart: (row: SwipeableMethods | null) => void;
@@ -22,6 +24,7 @@ interface HistoryRowProps {
 /** A workout that opens on a tap and reveals Delete on a swipe to the left. */
 export const HistoryRow = memo(function HistoryRow({
   workout,
+  isSwipeable,
   onOpen,
   onDelete,
   onSwipeStart,
@@ -60,6 +63,19 @@ export const HistoryRow = memo(function HistoryRow({
     </View>
   );
 
+  const card = (
+    <WorkoutCard
+      workout={workout}
+      onStartShouldSetResponderCapture={handleTouchStart}
+      onPress={handlePress}
+      accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+      onAccessibilityAction={({ nativeEvent }) => {
+        if (nativeEvent.actionName === 'delete') onDelete(workout);
+      }}
+    />
+  );
+  if (!isSwipeable) return <View style={styles.container}>{card}</View>;
+
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
@@ -70,15 +86,7 @@ export const HistoryRow = memo(function HistoryRow({
       onSwipeableClose={() => setIsRevealed(false)}
       containerStyle={styles.container}
     >
-      <WorkoutCard
-        workout={workout}
-        onStartShouldSetResponderCapture={handleTouchStart}
-        onPress={handlePress}
-        accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-        onAccessibilityAction={({ nativeEvent }) => {
-          if (nativeEvent.actionName === 'delete') onDelete(workout);
-        }}
-      />
+      {card}
     </ReanimatedSwipeable>
   );
 });

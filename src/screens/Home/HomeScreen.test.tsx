@@ -61,9 +61,9 @@ test('the date changes when the app returns on a later day', async () => {
 });
 
 test('a nickname that looks like a placeholder stays text', async () => {
-  await launchApp({ data: buildData({ profile: { nickname: '$t(common.ok) {{a}}' } }) });
+  await launchApp({ data: buildData({ profile: { nickname: '$t(a){{b}}' } }) });
 
-  expect(screen.getByText('Ready, $t(common.ok) {{a}}?')).toBeOnTheScreen();
+  expect(screen.getByText('Ready, $t(a){{b}}?')).toBeOnTheScreen();
 });
 
 test('Start explains the limit when the history is full', async () => {

@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { Logo } from '../../components/art/Logo';
 import { useAppData } from '../../context/AppDataContext';
 import { useFormatters } from '../../context/LanguageContext';
+import { countCodePoints } from '../../domain/text';
 import { useToday } from '../../hooks/useToday';
 import { useTrainee } from '../../hooks/useTrainee';
 import { spacing } from '../../theme/metrics';
@@ -13,7 +14,8 @@ import { LastWorkoutCard } from './LastWorkoutCard';
 import { RaceCard } from './RaceCard';
 import { WeekStrip } from './WeekStrip';
 
-const MAX_TITLE_NICKNAME_LENGTH = 8;
+/** A longer nickname would wrap and push Start off a small screen. The race card shows it in full. */
+const MAX_GREETING_NICKNAME_LENGTH = 10;
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -28,12 +30,10 @@ export function HomeScreen() {
           <AppText variant="caption" color="textSecondary" maxScale={1.5}>
             {formatDay(today, 'weekdayDayMonth')}
           </AppText>
-          <AppText
-            variant={nickname.length > MAX_TITLE_NICKNAME_LENGTH ? 'header' : 'title'}
-            role="heading"
-            maxScale={1.4}
-          >
-            {t('home.greeting', { nickname })}
+          <AppText variant="title" role="heading">
+            {countCodePoints(nickname) > MAX_GREETING_NICKNAME_LENGTH
+              ? t('home.shortGreeting')
+              : t('home.greeting', { nickname })}
           </AppText>
         </View>
         <Logo size={42} />

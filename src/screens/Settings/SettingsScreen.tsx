@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Deferred } from '../../components/Deferred';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { Logo } from '../../components/art/Logo';
@@ -19,14 +20,16 @@ export function SettingsScreen() {
       <ProfileCard />
       <AppearanceSection />
       <FeedbackSection />
-      <DataSection />
-      <AboutSection />
-      <View style={styles.version}>
-        <Logo size={32} />
-        <AppText variant="caption" color="textSecondary">
-          {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
-        </AppText>
-      </View>
+      <Deferred>
+        <DataSection />
+        <AboutSection />
+        <View style={styles.version}>
+          <Logo size={32} />
+          <AppText variant="caption" color="textSecondary">
+            {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
+          </AppText>
+        </View>
+      </Deferred>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { Deferred } from '../../components/Deferred';
 import { contentColumnStyle, useBottomPadding } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useReduceMotion } from '../../context/AccessibilityContext';
@@ -64,8 +65,10 @@ export function StatsContent({ workouts }: { workouts: readonly Workout[] }) {
         onSelectDay={selectDay}
       />
       <RecentCard workouts={workouts} />
-      <PersonalBestsCard workouts={workouts} onOpenMonth={openMonth} />
-      <ActivityCard workouts={workouts} today={today} />
+      <Deferred>
+        <PersonalBestsCard workouts={workouts} onOpenMonth={openMonth} />
+        <ActivityCard workouts={workouts} today={today} />
+      </Deferred>
     </ScrollView>
   );
 }

@@ -8,9 +8,11 @@ import { useAppActions } from '../../context/AppDataContext';
 import { createStylesHook } from '../../context/ThemeContext';
 import { type Movement, MOVEMENTS } from '../../domain/constants';
 import { summarizeTaps } from '../../domain/session';
-import { MIN_TARGET_SIZE, radii } from '../../theme/metrics';
+import { radii } from '../../theme/metrics';
 import { useSession } from './useSession';
 import { PRESS_RETENTION_OFFSET, useWorkoutLayout } from './workoutLayout';
+
+const CELL_WIDTH_PERCENT = 100 / MOVEMENTS.length;
 
 interface StepProps {
   movement: Movement;
@@ -56,7 +58,7 @@ function NextStepFace() {
   return movement && <StepFace movement={movement} status="next" />;
 }
 
-/** One button serves every movement, so a tap moves it and renders only its face. */
+/** One button serves every movement, so a tap moves it over the next cell and renders only its face. */
 const NextStep = memo(function NextStep() {
   const styles = useStyles();
   const { logTap } = useAppActions();
@@ -78,24 +80,34 @@ export function MovementSteps() {
   const styles = useStyles();
   const { gap, isCompact, zoom } = useWorkoutLayout();
   const nextIndex = useNextMovementIndex();
+  const cellPadding = gap * 0.35;
+  const cellStyle = [styles.cell, { paddingHorizontal: cellPadding }];
   return (
-    <View style={[styles.row, { gap: gap * 0.7, minHeight: (isCompact ? 50 : 62) * zoom }]}>
-      {MOVEMENTS.map((movement, index) => {
-        if (index === nextIndex) return <NextStep key="next" />;
-        const isDone = index < nextIndex;
-        // Keyed by the index among the inactive steps, so that none mounts on a tap.
-        const key = isDone ? index : index - 1;
-        return <InactiveStep key={key} movement={movement} status={isDone ? 'done' : 'upcoming'} />;
-      })}
+    <View
+      style={[
+        styles.row,
+        { marginHorizontal: -cellPadding, minHeight: (isCompact ? 50 : 62) * zoom },
+      ]}
+    >
+      {MOVEMENTS.map((movement, index) => (
+        <View key={movement.id} style={[cellStyle, index === nextIndex && styles.coveredCell]}>
+          <InactiveStep movement={movement} status={index < nextIndex ? 'done' : 'upcoming'} />
+        </View>
+      ))}
+      <View style={[cellStyle, styles.nextCell, { left: `${nextIndex * CELL_WIDTH_PERCENT}%` }]}>
+        <NextStep />
+      </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
-  row: { flexGrow: 1, flexDirection: 'row' },
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
+  cell: { width: `${CELL_WIDTH_PERCENT}%`, flexDirection: 'row' },
+  coveredCell: { opacity: 0 },
+  nextCell: { position: 'absolute', top: 0, bottom: 0 },
   step: {
     flex: 1,
-    minWidth: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.button,

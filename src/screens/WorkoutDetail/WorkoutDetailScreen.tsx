@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Deferred } from '../../components/Deferred';
 import { IconButton } from '../../components/IconButton';
 import { PacingNote } from '../../components/PacingNote';
 import { Screen } from '../../components/Screen';
@@ -57,8 +58,10 @@ export function WorkoutDetailScreen({ route, navigation }: RootScreenProps<'Work
         <LeadCard workout={workout} bestWorkout={isBest ? undefined : bestWorkout} />
       )}
       <PacingNote workout={workout} />
-      <SplitsCard workout={workout} />
-      <DetailActions workout={workout} onDeleted={() => navigation.goBack()} />
+      <Deferred>
+        <SplitsCard workout={workout} />
+        <DetailActions workout={workout} onDeleted={() => navigation.goBack()} />
+      </Deferred>
     </Screen>
   );
 }
