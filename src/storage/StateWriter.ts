@@ -3,7 +3,7 @@ import union from 'lodash/union';
 import type { AppData } from '../domain/appData';
 import type { Session } from '../domain/schemas';
 import type { Services } from '../services/services';
-import { type Chunk, serializeValue, type StorageIndex } from './format';
+import { serializeValue, type StorageIndex } from './format';
 import { createKey, getLastSequence, getSessionKey, KEY_PREFIX } from './keys';
 import { planChunks } from './planChunks';
 
@@ -40,7 +40,7 @@ export class StateWriter {
 
   /** Commits `data`, and supersedes every stored session except `activeSession`. */
   async commitData(data: AppData, activeSession: Session | null): Promise<void> {
-    await this.commit(data, activeSession, this.index.chunks, []);
+    await this.commit(data, activeSession, this.index, []);
   }
 
   /** Commits `data`, and supersedes every other stored value, unreadable ones included. */
@@ -48,7 +48,7 @@ export class StateWriter {
     const storedKeys = await this.listStoredKeys();
     const lastSequence = Math.max(this.index.lastSequence, getLastSequence(storedKeys));
     this.index = { ...this.index, lastSequence };
-    await this.commit(data, activeSession, [], storedKeys);
+    await this.commit(data, activeSession, { chunks: [], provisionalFields: [] }, storedKeys);
   }
 
   /** Removes superseded values. After a rejection, the next call removes the remainder. */
@@ -83,7 +83,10 @@ export class StateWriter {
   private async commit(
     data: AppData,
     activeSession: Session | null,
-    reusableChunks: readonly Chunk[],
+    {
+      chunks: reusableChunks,
+      provisionalFields,
+    }: Pick<StorageIndex, 'chunks' | 'provisionalFields'>,
     replacedKeys: readonly string[],
   ): Promise<void> {
     const { keptChunks, newChunks } = planChunks(reusableChunks, data.workouts);
@@ -111,6 +114,7 @@ export class StateWriter {
         chunkKeys,
         obsoleteKeys,
         deletedWorkoutIds,
+        provisionalFields,
       }),
     );
     this.index = {
@@ -120,6 +124,7 @@ export class StateWriter {
       chunks,
       obsoleteKeys,
       deletedWorkoutIds,
+      provisionalFields,
     };
   }
 }

@@ -9,9 +9,12 @@ import {
 } from '../domain/schemas';
 
 /** Stored in every value. docs/data-formats.md describes the format and how to change it. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export const VersionSchema = v.looseObject({ formatVersion: v.literal(FORMAT_VERSION) });
+
+export const DATA_FIELDS = ['profile', 'settings', 'rival', 'achievements'] as const;
+export type DataField = (typeof DATA_FIELDS)[number];
 
 export const ManifestSchema = v.object({
   profile: v.nullable(ProfileSchema),
@@ -23,6 +26,8 @@ export const ManifestSchema = v.object({
   obsoleteKeys: v.array(v.string()),
   /** Deleted workouts that are still present in a damaged chunk, which is never rewritten. */
   deletedWorkoutIds: v.array(v.string()),
+  /** Fields that started from defaults while an older manifest was unreadable. */
+  provisionalFields: v.optional(v.array(v.picklist(DATA_FIELDS)), []),
 });
 export type Manifest = v.InferOutput<typeof ManifestSchema>;
 
@@ -45,6 +50,7 @@ export interface StorageIndex {
   chunks: readonly Chunk[];
   obsoleteKeys: readonly string[];
   deletedWorkoutIds: readonly string[];
+  provisionalFields: readonly DataField[];
   lastSequence: number;
 }
 

@@ -1,12 +1,13 @@
 import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
-import { type AppData, INITIAL_DATA } from '../domain/appData';
+import type { AppData } from '../domain/appData';
 import { applyEarnedUnlocks, sortWorkouts } from '../domain/history';
 import type { Session, Workout } from '../domain/schemas';
 import type { KeyValueService } from '../services/keyValue';
 import type { Chunk, StorageIndex } from './format';
 import { filterKeys, getLastSequence, getSessionKey } from './keys';
+import { listProvisionalFields, mergeManifests } from './mergeManifests';
 import { type ManifestRead, readChunk, readManifest, readSession } from './readValues';
 
 export interface LoadedState {
@@ -43,18 +44,6 @@ function selectChunkKeys(manifests: readonly ManifestRead[], currentKeys: readon
   return union(referencedKeys, manifests.at(-1)?.fields.chunkKeys).sort();
 }
 
-/** The newer profile and settings win; unlocks accumulate. */
-function mergeManifest(data: AppData, { fields }: ManifestRead): AppData {
-  const { profile, settings, rival, achievements = [] } = fields;
-  return {
-    ...data,
-    profile: profile ?? data.profile,
-    settings: settings ?? data.settings,
-    rival: rival?.beastBeaten ? rival : data.rival,
-    achievements: [...data.achievements, ...achievements],
-  };
-}
-
 /** `chunks` is oldest first, so the newest copy of a workout wins. */
 function mergeChunks(chunks: readonly Chunk[], deletedWorkoutIds: readonly string[]): Workout[] {
   const workoutsById = new Map<string, Workout>();
@@ -79,16 +68,18 @@ export async function loadState(keyValue: KeyValueService): Promise<LoadedState>
     Promise.all(filterKeys(currentKeys, 'session').map((key) => readSession(keyValue, key))),
   ]);
   const sessions = sessionReads.filter((session) => session !== null);
-  const deletedWorkoutIds = manifests.flatMap(({ fields }) => fields.deletedWorkoutIds ?? []);
+  const manifestFields = manifests.map(({ fields }) => fields);
+  const deletedWorkoutIds = manifestFields.flatMap((fields) => fields.deletedWorkoutIds ?? []);
   const data = {
-    ...manifests.reduce(mergeManifest, INITIAL_DATA),
+    ...mergeManifests(manifestFields),
     workouts: mergeChunks(chunks, deletedWorkoutIds),
   };
 
+  const hasUnreadManifest = listedKeys === null || manifests.some(({ isDamaged }) => isDamaged);
   const hasReadError =
-    listedKeys === null ||
+    hasUnreadManifest ||
     sessions.length < sessionReads.length ||
-    [...manifests, ...chunks].some(({ isDamaged }) => isDamaged);
+    chunks.some(({ isDamaged }) => isDamaged);
   return {
     data: hasReadError || manifests.length > 1 ? applyEarnedUnlocks(data) : data,
     sessions: sortBy(sessions, ({ startedAt }) => Date.parse(startedAt)),
@@ -102,6 +93,7 @@ export async function loadState(keyValue: KeyValueService): Promise<LoadedState>
         ...difference(filterKeys(currentKeys, 'chunk'), chunkKeys),
       ],
       deletedWorkoutIds,
+      provisionalFields: hasUnreadManifest ? listProvisionalFields(manifestFields) : [],
       lastSequence: getLastSequence(keys),
     },
   };
