@@ -44,6 +44,14 @@ function selectChunkKeys(manifests: readonly ManifestRead[], currentKeys: readon
   return union(referencedKeys, manifests.at(-1)?.fields.chunkKeys).sort();
 }
 
+/**
+ * Damaged manifests merge first and provisional ones last. The key order alone does not suffice:
+ * after a failed listing, the next key is chosen without knowing the stored ones.
+ */
+function getMergeRank({ isDamaged, fields }: ManifestRead): number {
+  return isDamaged ? -1 : (fields.provisionalFields?.length ?? 0);
+}
+
 /** `chunks` is oldest first, so the newest copy of a workout wins. */
 function mergeChunks(chunks: readonly Chunk[], deletedWorkoutIds: readonly string[]): Workout[] {
   const workoutsById = new Map<string, Workout>();
@@ -68,7 +76,7 @@ export async function loadState(keyValue: KeyValueService): Promise<LoadedState>
     Promise.all(filterKeys(currentKeys, 'session').map((key) => readSession(keyValue, key))),
   ]);
   const sessions = sessionReads.filter((session) => session !== null);
-  const manifestFields = manifests.map(({ fields }) => fields);
+  const manifestFields = sortBy(manifests, getMergeRank).map(({ fields }) => fields);
   const deletedWorkoutIds = manifestFields.flatMap((fields) => fields.deletedWorkoutIds ?? []);
   const data = {
     ...mergeManifests(manifestFields),
