@@ -15,7 +15,7 @@ export function StorageNoticeLayout({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const styles = useStyles();
   const actions = useAppActions();
-  const hasReadError = useAppState((state) => state.hasReadError);
+  const hasReadError = useAppState((state) => state.hasReadError && !state.isReadErrorDismissed);
   const hasWriteError = useAppState((state) => state.hasWriteError);
   const hasNotice = hasReadError || hasWriteError;
   const insets = useSafeAreaInsets();
@@ -23,7 +23,8 @@ export function StorageNoticeLayout({ children }: PropsWithChildren) {
     () => (hasNotice ? { ...insets, top: 0 } : insets),
     [hasNotice, insets],
   );
-  const retry = () => void (hasWriteError ? actions.saveState() : actions.loadState());
+  const retryStorageOperation = () =>
+    void (hasWriteError ? actions.saveState() : actions.loadState());
 
   return (
     <View style={styles.container}>
@@ -43,7 +44,7 @@ export function StorageNoticeLayout({ children }: PropsWithChildren) {
               variant="danger"
               isCompact
               maxScale={1.2}
-              onPress={retry}
+              onPress={retryStorageOperation}
             />
             {!hasWriteError && (
               <IconButton

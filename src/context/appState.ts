@@ -9,7 +9,9 @@ export interface AppState {
   session: Session | null;
   /** The workout whose Result opens when its session ends. */
   finishedWorkoutId: string | null;
+  /** True while `data` lacks something that is stored but unreadable. */
   hasReadError: boolean;
+  isReadErrorDismissed: boolean;
   hasWriteError: boolean;
 }
 

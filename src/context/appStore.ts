@@ -13,6 +13,7 @@ export function createAppStore(services: Services) {
     session: null,
     finishedWorkoutId: null,
     hasReadError: false,
+    isReadErrorDismissed: false,
     hasWriteError: false,
   }));
   const persistence = new Persistence(store, services);
@@ -21,7 +22,7 @@ export function createAppStore(services: Services) {
     ...createDataActions(store, persistence, services),
     loadState: () => persistence.load(),
     saveState: () => persistence.save(),
-    dismissReadError: () => store.setState({ hasReadError: false }),
+    dismissReadError: () => store.setState({ isReadErrorDismissed: true }),
     clearFinishedWorkout: () => store.setState({ finishedWorkoutId: null }),
   };
   return { store, actions };

@@ -16,7 +16,7 @@ export const settings = {
   vibration: 'Vibration',
   backup: {
     label: 'Back up',
-    last: 'Last: {{date}}',
+    last: 'Last made {{date}}. Keep a copy off this phone.',
     never: 'None yet. Keep a copy off this phone.',
     failedTitle: 'Couldn’t back up',
     unrestorable: 'This backup couldn’t be restored later, so it wasn’t made. {{cause}}',
@@ -27,6 +27,11 @@ export const settings = {
     description: 'Your workouts, for a spreadsheet',
     failedTitle: 'Couldn’t export',
     noWorkouts: 'There are no workouts to export yet. Finish your first race, then try again.',
+  },
+  incompleteExport: {
+    title: 'This file will be incomplete',
+    message: 'Some saved data couldn’t be read and won’t be in it. Keep your earlier backups.',
+    confirm: 'Share what’s readable',
   },
   exportFailed: 'The file couldn’t be created or shared. Free some space and try again.',
   deleteAll: {

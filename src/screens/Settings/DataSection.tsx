@@ -12,13 +12,16 @@ import { getDayKey } from '../../domain/dates';
 import { useBackupTexts } from '../../hooks/useBackupTexts';
 import { useRestoreFlow } from '../../hooks/useRestoreFlow';
 import { useToday } from '../../hooks/useToday';
+import { ExportDialog } from './ExportDialog';
 import { SettingsSection } from './SettingsSection';
 import { useDataExport } from './useDataExport';
 
 function TaskRow({ isBusy, ...rowProps }: ListRowProps & { isBusy: boolean }) {
   const palette = usePalette();
   const spinner = isBusy ? <ActivityIndicator color={palette.accentText} /> : undefined;
-  return <ListRow aria-busy={isBusy} accessory={spinner} {...rowProps} />;
+  // Without a label of its own, Android keeps "busy" as the row's description after the task ends.
+  const label = [rowProps.label, rowProps.description].join(', ');
+  return <ListRow aria-label={label} aria-busy={isBusy} accessory={spinner} {...rowProps} />;
 }
 
 function useLastBackupText(): string {
@@ -51,7 +54,8 @@ function DeleteAllDialog({ onDismiss }: { onDismiss: () => void }) {
 
 export function DataSection() {
   const { t } = useTranslation();
-  const { runningExport, exportBackup, exportCsv, failure, dismissFailure } = useDataExport();
+  const dataExport = useDataExport();
+  const { runningExport, requestExport } = dataExport;
   const restoreFlow = useRestoreFlow();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const lastBackupText = useLastBackupText();
@@ -65,7 +69,7 @@ export function DataSection() {
         description={lastBackupText}
         isBusy={runningExport === 'backup'}
         disabled={isBusy}
-        onPress={exportBackup}
+        onPress={() => requestExport('backup')}
       />
       <Divider />
       <TaskRow
@@ -85,7 +89,7 @@ export function DataSection() {
         description={t('settings.csv.description')}
         isBusy={runningExport === 'csv'}
         disabled={isBusy}
-        onPress={exportCsv}
+        onPress={() => requestExport('csv')}
       />
       <Divider />
       <ListRow
@@ -97,13 +101,7 @@ export function DataSection() {
         onPress={() => setIsConfirmingDeletion(true)}
       />
       <RestoreDialog flow={restoreFlow} />
-      {failure && (
-        <Dialog
-          title={t(`settings.${failure.kind}.failedTitle`)}
-          message={failure.message}
-          onDismiss={dismissFailure}
-        />
-      )}
+      <ExportDialog dataExport={dataExport} />
       {isConfirmingDeletion && <DeleteAllDialog onDismiss={() => setIsConfirmingDeletion(false)} />}
     </SettingsSection>
   );

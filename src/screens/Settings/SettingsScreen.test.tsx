@@ -94,13 +94,13 @@ describe('Back up', () => {
 
     await pressTestId('settings-backup');
 
-    expect(screen.getByText('Last: 10 Jan')).toBeOnTheScreen();
+    expect(screen.getByText(/^Last made 10 Jan\./)).toBeOnTheScreen();
   });
 
   test('names the year of a backup from an earlier one', async () => {
     await openSettings(buildData({ settings: { lastBackupAt: '2026-01-10T09:00:00+09:00' } }));
 
-    expect(screen.getByText('Last: 10 Jan 2026')).toBeOnTheScreen();
+    expect(screen.getByText(/^Last made 10 Jan 2026\./)).toBeOnTheScreen();
   });
 
   test('shows progress and starts once for a double tap', async () => {

@@ -11,7 +11,7 @@ import { serializeCsv } from '../../storage/csv';
 type ExportKind = 'backup' | 'csv';
 
 /** Resolves to the reason why nothing was shared, or to null once the share sheet has closed. */
-type ShareFile = (exportedAt: string) => Promise<string | null>;
+type ShareFile = (exportedAt: string, fileSuffix: string) => Promise<string | null>;
 
 /** Shares a backup or a CSV file, one at a time. */
 export function useDataExport() {
@@ -20,51 +20,68 @@ export function useDataExport() {
   const { clock, photoStore, sharing } = useServices();
   const { store, actions } = useAppStore();
   const { runningTask, startTask } = useExclusiveTask<ExportKind>();
+  const [incompleteExport, setIncompleteExport] = useState<ExportKind | null>(null);
   const [failure, setFailure] = useState<{ kind: ExportKind; message: string } | null>(null);
 
-  const shareBackup: ShareFile = async (exportedAt) => {
-    const { data } = store.getState();
+  const shareBackup: ShareFile = async (exportedAt, fileSuffix) => {
+    const { data, hasReadError } = store.getState();
     const photoName = data.profile?.photoUri;
     const photoBase64 = photoName ? await photoStore.readPhoto(photoName) : null;
-    const settings = { ...data.settings, lastBackupAt: exportedAt };
+    const lastBackupAt = hasReadError ? data.settings.lastBackupAt : exportedAt;
+    const settings = { ...data.settings, lastBackupAt };
     const text = serializeBackup({ ...data, settings }, photoBase64, exportedAt);
 
     const cause = findExceededLimit(text, data.workouts.length);
     if (cause) return t('settings.backup.unrestorable', { cause: describeCause(cause) });
-    const fileName = `outround-backup-${getDayKey(exportedAt)}.json`;
+    const fileName = `outround-backup-${fileSuffix}.json`;
     await sharing.shareText({ fileName, mimeType: 'application/json', text });
-    actions.updateSettings({ lastBackupAt: exportedAt });
+    actions.updateSettings({ lastBackupAt });
     return null;
   };
 
-  const shareCsv: ShareFile = async (exportedAt) => {
+  const shareCsv: ShareFile = async (_exportedAt, fileSuffix) => {
     const { workouts, settings } = store.getState().data;
     if (workouts.length === 0) return t('settings.csv.noWorkouts');
     await sharing.shareText({
-      fileName: `outround-workouts-${getDayKey(exportedAt)}.csv`,
+      fileName: `outround-workouts-${fileSuffix}.csv`,
       mimeType: 'text/csv',
       text: serializeCsv(workouts, settings.weightUnit, t),
     });
     return null;
   };
 
-  async function shareIfAvailable(shareFile: ShareFile) {
+  async function shareIfAvailable(kind: ExportKind) {
     if (!(await sharing.isAvailable())) return t('common.sharingUnavailable');
-    return shareFile(toLocalTimestamp(clock.now()));
+    const exportedAt = toLocalTimestamp(clock.now());
+    // An incomplete file must not replace a complete one of the same day.
+    const fileSuffix = getDayKey(exportedAt) + (store.getState().hasReadError ? '-incomplete' : '');
+    return (kind === 'backup' ? shareBackup : shareCsv)(exportedAt, fileSuffix);
   }
 
-  function startExport(kind: ExportKind, shareFile: ShareFile) {
+  function startExport(kind: ExportKind) {
+    setIncompleteExport(null);
     startTask(kind, async () => {
-      const message = await shareIfAvailable(shareFile).catch(() => t('settings.exportFailed'));
+      const message = await shareIfAvailable(kind).catch(() => t('settings.exportFailed'));
       if (message !== null) setFailure({ kind, message });
     });
   }
 
+  /** Reads storage again after a read error, and asks for confirmation if data is still missing. */
+  async function requestExport(kind: ExportKind) {
+    if (store.getState().hasReadError) await actions.loadState();
+    if (store.getState().hasReadError) setIncompleteExport(kind);
+    else startExport(kind);
+  }
+
   return {
     runningExport: runningTask,
-    exportBackup: () => startExport('backup', shareBackup),
-    exportCsv: () => startExport('csv', shareCsv),
+    requestExport: (kind: ExportKind) => void requestExport(kind),
+    incompleteExport,
+    confirmIncompleteExport: startExport,
+    dismissIncompleteExport: () => setIncompleteExport(null),
     failure,
     dismissFailure: () => setFailure(null),
   };
 }
+
+export type DataExport = ReturnType<typeof useDataExport>;
