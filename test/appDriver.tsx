@@ -87,10 +87,23 @@ export async function suspendApp(services: FakeServices, seconds: number) {
 
 export function resizeViewport(width: number, height: number) {
   fireEvent(screen.getByTestId('viewport', { includeHiddenElements: true }), 'layout', {
-    nativeEvent: { layout: { width, height } },
+    nativeEvent: { layout: { x: 0, y: 0, width, height } },
   });
 }
 
 export async function readStoredData(services: FakeServices) {
   return (await loadState(services.keyValue)).data;
+}
+
+/** Makes the file picker return a file that contains `text`. */
+export function setPickedFile(services: FakeServices, text: string, overrides = {}) {
+  const bytes = new TextEncoder().encode(text);
+  const file = {
+    sizeBytes: bytes.length,
+    readBytes: jest.fn().mockResolvedValue(bytes),
+    releaseFile: jest.fn().mockResolvedValue(undefined),
+    ...overrides,
+  };
+  services.filePicker.pickFile.mockResolvedValue(file);
+  return file;
 }

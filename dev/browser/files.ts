@@ -22,6 +22,7 @@ export const browserFilePicker: FilePickerService = {
       file && {
         sizeBytes: file.size,
         readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+        releaseFile: async () => undefined,
       }
     );
   },

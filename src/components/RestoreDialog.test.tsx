@@ -5,6 +5,7 @@ import {
   pressTestId,
   readStoredData,
   restartApp,
+  setPickedFile,
 } from '../../test/appDriver';
 import { buildDailyWorkouts, buildData, buildWorkout } from '../../test/builders';
 import { ENCODED_PHOTO, type FakeServices } from '../../test/fakes/fakeServices';
@@ -26,11 +27,7 @@ async function openSettings() {
 }
 
 async function pickFile(services: FakeServices, text: string, testId = 'settings-restore') {
-  const bytes = new TextEncoder().encode(text);
-  services.filePicker.pickFile.mockResolvedValue({
-    sizeBytes: bytes.length,
-    readBytes: async () => bytes,
-  });
+  setPickedFile(services, text);
   await pressTestId(testId);
 }
 
@@ -162,8 +159,7 @@ describe('a refusal', () => {
 
   test('by size comes before the file is read', async () => {
     const services = await openSettings();
-    const readBytes = jest.fn();
-    services.filePicker.pickFile.mockResolvedValue({ sizeBytes: 200_000_000, readBytes });
+    const { readBytes } = setPickedFile(services, '', { sizeBytes: 200_000_000 });
 
     await pressTestId('settings-restore');
 
@@ -174,7 +170,7 @@ describe('a refusal', () => {
   test('says when the file cannot be opened', async () => {
     const services = await openSettings();
     const readBytes = jest.fn().mockRejectedValue(new Error('Simulated failure'));
-    services.filePicker.pickFile.mockResolvedValue({ sizeBytes: null, readBytes });
+    setPickedFile(services, '', { sizeBytes: null, readBytes });
 
     await pressTestId('settings-restore');
 
@@ -188,4 +184,12 @@ test('a cancelled picker shows no message', async () => {
   await pressTestId('settings-restore');
 
   expect(screen.queryByTestId('dialog-confirm')).not.toBeOnTheScreen();
+});
+
+test('a picked file is released after a refusal too', async () => {
+  const { releaseFile } = setPickedFile(await openSettings(), '', { sizeBytes: 200_000_000 });
+
+  await pressTestId('settings-restore');
+
+  expect(releaseFile).toHaveBeenCalled();
 });

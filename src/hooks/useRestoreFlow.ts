@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useAppActions } from '../context/AppDataContext';
 import { useServices } from '../context/ServicesContext';
-import type { FilePickerService } from '../services/filePicker';
+import { runBestEffort } from '../services/bestEffort';
+import type { FilePickerService, PickedFile } from '../services/filePicker';
 import { type Backup, MAX_BACKUP_BYTES, parseBackup, type RefusalCause } from '../storage/backup';
 import { useExclusiveTask } from './useExclusiveTask';
 
@@ -18,17 +19,20 @@ export interface RestoreSummary {
 
 const IDLE_STEP: RestoreStep = { name: 'idle' };
 
-async function readBackupFile(filePicker: FilePickerService): Promise<RestoreStep> {
+async function readBackupFile(file: PickedFile): Promise<RestoreStep> {
+  if ((file.sizeBytes ?? 0) > MAX_BACKUP_BYTES)
+    return { name: 'refused', cause: { kind: 'tooLarge' } };
+  const result = parseBackup(await file.readBytes());
+  return result.isValid
+    ? { name: 'confirming', backup: result.backup }
+    : { name: 'refused', cause: result.cause };
+}
+
+async function pickBackupFile(filePicker: FilePickerService): Promise<RestoreStep> {
   try {
     const file = await filePicker.pickFile();
     if (!file) return IDLE_STEP;
-    if ((file.sizeBytes ?? 0) > MAX_BACKUP_BYTES) {
-      return { name: 'refused', cause: { kind: 'tooLarge' } };
-    }
-    const result = parseBackup(await file.readBytes());
-    return result.isValid
-      ? { name: 'confirming', backup: result.backup }
-      : { name: 'refused', cause: result.cause };
+    return await readBackupFile(file).finally(() => runBestEffort(file.releaseFile()));
   } catch {
     return { name: 'refused', cause: { kind: 'unreadable' } };
   }
@@ -68,7 +72,7 @@ export function useRestoreFlow() {
     step,
     isReading: runningTask === 'read',
     isRestoring: runningTask === 'restore',
-    pickBackup: () => startTask('read', async () => setStep(await readBackupFile(filePicker))),
+    pickBackup: () => startTask('read', async () => setStep(await pickBackupFile(filePicker))),
     confirmRestore: (backup: Backup, onStored: (summary: RestoreSummary) => void) =>
       startTask('restore', () => restoreBackup(backup, onStored)),
     dismissStep: () => setStep(IDLE_STEP),

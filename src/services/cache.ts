@@ -3,12 +3,7 @@ import { Directory, Paths } from 'expo-file-system';
 export const EXPORT_DIRECTORY_NAME = 'exports';
 
 /** The cache also holds the fonts and sounds in use, so only these directories are deleted. */
-const PERSONAL_DIRECTORY_NAMES = [
-  EXPORT_DIRECTORY_NAME,
-  'DocumentPicker',
-  'ImageManipulator',
-  'ImagePicker',
-];
+const PERSONAL_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'ImageManipulator', 'ImagePicker'];
 
 export interface CacheService {
   /** Deletes cached share cards, backups, exports and picked files. */

@@ -6,6 +6,8 @@ export interface PickedFile {
   /** Null if the file's provider does not report a size. */
   sizeBytes: number | null;
   readBytes: () => Promise<Uint8Array>;
+  /** Deletes the temporary copy that iOS makes. The trainee's own file is never touched. */
+  releaseFile: () => Promise<void>;
 }
 
 export interface FilePickerService {
@@ -17,12 +19,18 @@ async function pickFile(): Promise<PickedFile | null> {
   // Android can mislabel JSON, and would copy a file of any size before reporting that size.
   const result = await getDocumentAsync({
     type: '*/*',
-    copyToCacheDirectory: Platform.OS !== 'android',
+    copyToCacheDirectory: false,
   });
   const asset = result.assets?.[0];
   if (!asset) return null;
   const file = new File(asset.uri);
-  return { sizeBytes: asset.size ?? file.size, readBytes: () => file.bytes() };
+  return {
+    sizeBytes: asset.size ?? file.size,
+    readBytes: () => file.bytes(),
+    releaseFile: async () => {
+      if (Platform.OS === 'ios') file.delete();
+    },
+  };
 }
 
 export function createFilePickerService(): FilePickerService {

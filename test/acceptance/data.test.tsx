@@ -7,6 +7,7 @@ import {
   pressTestId,
   readStoredData,
   restartApp,
+  setPickedFile,
 } from '../appDriver';
 import { buildDailyWorkouts, buildData, buildWorkout } from '../builders';
 import { createFakeServices, ENCODED_PHOTO } from '../fakes/fakeServices';
@@ -17,14 +18,6 @@ async function launchWithPhoto(workouts) {
   return launchApp({
     services,
     data: buildData({ profile: { nickname: '철수💪', photoUri }, workouts }),
-  });
-}
-
-function setPickedFile(services, text) {
-  const bytes = new TextEncoder().encode(text);
-  services.filePicker.pickFile.mockResolvedValue({
-    sizeBytes: bytes.length,
-    readBytes: async () => bytes,
   });
 }
 
