@@ -32,7 +32,8 @@ function OverlayContent({ onDismiss, style, children }: PropsWithChildren<Overla
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      aria-modal
+      collapsable={false}
+      accessibilityViewIsModal
       onAccessibilityEscape={onDismiss}
       style={StyleSheet.absoluteFill}
     >

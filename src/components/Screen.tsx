@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type PropsWithChildren, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useViewportTop } from '../context/ViewportContext';
 import { MAX_CONTENT_WIDTH, spacing } from '../theme/metrics';
 import { PageBackground } from './PageBackground';
 
@@ -48,7 +49,11 @@ export function Screen({
   return (
     <View style={[styles.container, safeAreaStyle]}>
       {background}
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={useViewportTop()}
+        style={styles.container}
+      >
         {header && <View style={contentColumnStyle}>{header}</View>}
         {isScrollable ? (
           <ScrollView

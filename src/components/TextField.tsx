@@ -1,6 +1,7 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useEffect, useEffectEvent, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useFontScale } from '../context/AccessibilityContext';
+import { useServices } from '../context/ServicesContext';
 import { createStylesHook, usePalette } from '../context/ThemeContext';
 import { radii, spacing } from '../theme/metrics';
 import { FONT_FAMILIES } from '../theme/typography';
@@ -25,6 +26,11 @@ export function TextField({ label, hint, error, accessory, ...inputProps }: Text
   const fontSize = FONT_SIZE * Math.min(useFontScale(), MAX_FONT_SCALE);
   const [isFocused, setIsFocused] = useState(false);
   const hasError = error !== undefined;
+  const { accessibility } = useServices();
+  const announceError = useEffectEvent(() => accessibility.announce(error ?? ''));
+  useEffect(() => {
+    if (hasError) announceError();
+  }, [hasError]);
   return (
     <View style={styles.field}>
       <AppText variant="label" aria-hidden>
@@ -55,7 +61,6 @@ export function TextField({ label, hint, error, accessory, ...inputProps }: Text
           variant="caption"
           color={hasError ? 'dangerText' : 'textSecondary'}
           role={hasError ? 'alert' : undefined}
-          aria-live={hasError ? 'polite' : 'off'}
         >
           {error ?? hint}
         </AppText>

@@ -42,7 +42,8 @@ export function OverlayProvider({ children }: PropsWithChildren) {
   return (
     <OverlayContext value={host}>
       <BlurTargetView ref={blurTarget} style={styles.container}>
-        <View style={styles.container} aria-hidden={entries.length > 0}>
+        {/* A view that can collapse would re-attach every screen each time aria-hidden changes. */}
+        <View collapsable={false} style={styles.container} aria-hidden={entries.length > 0}>
           {children}
         </View>
       </BlurTargetView>

@@ -1,4 +1,4 @@
-import { createContext, type PropsWithChildren, useState } from 'react';
+import { createContext, type PropsWithChildren, use, useState } from 'react';
 import { Dimensions, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -12,22 +12,33 @@ export const SHORT_VIEWPORT_HEIGHT = 760;
 
 const ViewportContext = createContext<Viewport | null>(null);
 
+const ViewportTopContext = createContext(0);
+
 /** Measures the area that screens can use, which is less than the window while a notice shows. */
 export function ViewportProvider({ children }: PropsWithChildren) {
   const [viewport, setViewport] = useState<Viewport>(() => Dimensions.get('window'));
+  const [top, setTop] = useState(0);
   const handleLayout = ({ nativeEvent }: LayoutChangeEvent) => {
-    const { width, height } = nativeEvent.layout;
+    const { y, width, height } = nativeEvent.layout;
+    setTop(y);
     if (width !== viewport.width || height !== viewport.height) setViewport({ width, height });
   };
   return (
     <View style={styles.container} onLayout={handleLayout} testID="viewport">
-      <ViewportContext value={viewport}>{children}</ViewportContext>
+      <ViewportContext value={viewport}>
+        <ViewportTopContext value={top}>{children}</ViewportTopContext>
+      </ViewportContext>
     </View>
   );
 }
 
 export function useViewport(): Viewport {
   return useRequiredContext(ViewportContext, 'ViewportContext');
+}
+
+/** The distance from the top of the window: the height of the notice, if one shows. */
+export function useViewportTop(): number {
+  return use(ViewportTopContext);
 }
 
 export function useIsShortViewport(): boolean {

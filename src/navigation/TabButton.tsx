@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { PressableScale } from '../components/PressableScale';
@@ -37,7 +37,8 @@ export function TabButton({ name, isSelected, onPress }: TabButtonProps) {
   return (
     <PressableScale
       testID={`tab-${name.toLowerCase()}`}
-      role="tab"
+      // iOS has no trait for a tab, and VoiceOver would not announce it as a control.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={label}
       aria-selected={isSelected}
       // The labels cannot grow with the system text size; iOS shows them enlarged on a long press.

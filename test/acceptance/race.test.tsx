@@ -3,13 +3,13 @@ import { clutchPalette } from '../../src/theme/palettes';
 import {
   advanceTime,
   launchApp,
-  press,
   pressButton,
   pressTestId,
   restartApp,
   skipTime,
 } from '../appDriver';
-import { buildData, buildSession, buildWorkout } from '../builders';
+import { buildData, buildWorkout } from '../builders';
+import { allowMotion, getTimerScale, launchWorkout } from '../workoutDriver';
 
 const RESULT_ENTRANCE_SEC = 3;
 
@@ -76,14 +76,24 @@ describe('2. timed finish', () => {
   });
 });
 
-test('3. the clutch styling and the timer pulse appear at 1:00', async () => {
-  await launchApp({ data: buildData(), session: buildSession({ elapsedSec: 1139 }) });
-  expect(screen.queryByTestId('workout-timer-pulse')).not.toBeOnTheScreen();
+describe('3. clutch at 1:00', () => {
+  test('the styling changes', async () => {
+    await launchWorkout({ elapsedSec: 1139 });
+    expect(screen.getByText('+ Round')).not.toHaveStyle({ color: clutchPalette.onAccent });
 
-  await advanceTime(1);
+    await advanceTime(1);
 
-  expect(screen.getByTestId('workout-timer-pulse')).toBeOnTheScreen();
-  expect(screen.getByText('+ Round')).toHaveStyle({ color: clutchPalette.onAccent });
+    expect(screen.getByText('+ Round')).toHaveStyle({ color: clutchPalette.onAccent });
+  });
+
+  test('the timer pulses', async () => {
+    await allowMotion(await launchWorkout({ elapsedSec: 1139 }));
+
+    await advanceTime(1);
+    await advanceTime(0.4);
+
+    expect(getTimerScale()).toBeGreaterThan(1);
+  });
 });
 
 describe('4. undo', () => {
@@ -141,7 +151,7 @@ describe('6. 13 rounds against a rival of 13', () => {
     await completeWorkout(data, 13);
 
     await pressTestId('result-home');
-    await press(screen.getByRole('tab', { name: 'Achievements' }));
+    await pressTestId('tab-achievements');
 
     expect(screen.getByText('Dead heat')).toBeOnTheScreen();
   });

@@ -63,6 +63,7 @@ export function Pager({ pages, pageIndex, onPageChange }: PagerProps) {
             {pages.map((page, index) => (
               <View
                 key={page.key}
+                collapsable={false}
                 aria-hidden={index !== pageIndex}
                 style={[
                   { left: index * width, width },

@@ -137,7 +137,7 @@ test('unavailable sharing is reported', async () => {
   expect(sharing.shareImage).not.toHaveBeenCalled();
 });
 
-test('a failed share is reported and can be retried', async () => {
+test('a failed share shows an error and leaves Share enabled', async () => {
   const { sharing } = await openShareCard();
   sharing.shareImage.mockRejectedValue(new Error('Simulated capture failure'));
 

@@ -26,7 +26,7 @@ function ShareCardContent({ workout }: { workout: Workout }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { nickname, photoUri } = useTrainee();
-  const { cardRef, status, shareCard } = useCardSharing(workout);
+  const { cardRef, isSharing, failure, shareCard } = useCardSharing(workout);
   const [isPhotoShown, setIsPhotoShown] = useState(true);
   const [isPhotoSettled, setIsPhotoSettled] = useState(false);
   const [hasCalories, setHasCalories] = useState(true);
@@ -35,7 +35,6 @@ function ShareCardContent({ workout }: { workout: Workout }) {
 
   const trainee = { nickname, photoUri: isPhotoShown ? photoUri : null };
   const cardProps = { workout, trainee, hasCalories };
-  const isSharing = status === 'sharing';
   const isPhotoLoading = trainee.photoUri !== null && !isPhotoSettled;
   const togglePhoto = (isShown: boolean) => {
     setIsPhotoShown(isShown);
@@ -70,8 +69,8 @@ function ShareCardContent({ workout }: { workout: Workout }) {
       header={<ScreenHeader title={t('share.title')} />}
       footer={
         <>
-          {status === 'unavailable' && <Notice message={t('common.sharingUnavailable')} />}
-          {status === 'failed' && <Notice message={t('share.failed')} />}
+          {failure === 'unavailable' && <Notice message={t('common.sharingUnavailable')} />}
+          {failure === 'failed' && <Notice message={t('share.failed')} />}
           <PrimaryButton
             label={t('share.action')}
             icon="share-social"

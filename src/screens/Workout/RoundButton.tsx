@@ -74,7 +74,6 @@ export function RoundButton() {
     <View style={styles.container} onLayout={fitScore}>
       <PressableScale
         testID="workout-add-round"
-        aria-label={isPaused ? t('workout.addRound') : undefined}
         disabled={isPaused}
         pressRetentionOffset={PRESS_RETENTION_OFFSET}
         onPress={() => logTap('round')}
@@ -84,16 +83,16 @@ export function RoundButton() {
           <>
             <GradientFill colors={palette.accentGradient} borderRadius={radii.hero} />
             <LiveScore size={scoreSize} color="onAccent" />
-            <AppText
-              variant="title"
-              size={Math.max(16, scoreSize * 0.22)}
-              maxScale={1}
-              color="onAccent"
-            >
-              {t('workout.addRound')}
-            </AppText>
           </>
         )}
+        <AppText
+          variant="title"
+          size={Math.max(16, scoreSize * 0.22)}
+          maxScale={1}
+          color="onAccent"
+        >
+          {t('workout.addRound')}
+        </AppText>
       </PressableScale>
       {isPaused && <PausedPanel size={scoreSize} />}
     </View>
