@@ -11,7 +11,7 @@ interface EmptyStateProps {
   hint: string;
 }
 
-/** `children` is the action that leads on. */
+/** `children` is the primary action. */
 export function EmptyState({ icon, title, hint, children }: PropsWithChildren<EmptyStateProps>) {
   const styles = useStyles();
   return (

@@ -3,29 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../context/ServicesContext';
 import { usePalette } from '../context/ThemeContext';
 import { radii, spacing } from '../theme/metrics';
-import { TONES } from '../theme/palettes';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
-const ICONS = {
-  danger: 'alert-circle',
-  success: 'checkmark-circle',
-  gold: 'information-circle',
-} satisfies Record<string, IconName>;
-
-interface NoticeProps {
-  message: string;
-  tone?: keyof typeof ICONS;
-}
-
-/** The app's banner, which screen readers announce when it appears. `children` are its actions. */
-export function Notice({ message, tone = 'danger', children }: PropsWithChildren<NoticeProps>) {
+/** The app's error banner, which screen readers announce when it appears. `children` are its actions. */
+export function Notice({ message, children }: PropsWithChildren<{ message: string }>) {
   const { accessibility } = useServices();
-  const { text, tint } = TONES[tone];
   useEffect(() => accessibility.announce(message), [accessibility, message]);
   return (
-    <View style={[styles.notice, { backgroundColor: usePalette()[tint] }]}>
-      <Icon name={ICONS[tone]} color={text} />
+    <View style={[styles.notice, { backgroundColor: usePalette().dangerTint }]}>
+      <Icon name="alert-circle" color="dangerText" />
       <AppText variant="caption" role="alert" maxScale={1.4} style={styles.message}>
         {message}
       </AppText>

@@ -4,9 +4,8 @@ import { useIsLargeText } from '../context/AccessibilityContext';
 import { analyzePacing, type PacingTrend, type RoundRange } from '../domain/pacing';
 import type { Workout } from '../domain/schemas';
 import { formatDuration } from '../locales/formatters';
-import { radii, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
-import { Card } from './Card';
+import { Card, rowCardStyle } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
@@ -29,7 +28,7 @@ export function PacingNote({ workout }: { workout: Workout }) {
 
   const { firstHalf, secondHalf, trend, differenceSec } = pacing;
   return (
-    <Card accessible style={styles.card}>
+    <Card accessible style={rowCardStyle}>
       {!isLargeText && <IconTile icon={TREND_ICONS[trend]} />}
       <View style={styles.texts}>
         <AppText variant="label" size={14}>
@@ -51,12 +50,5 @@ export function PacingNote({ workout }: { workout: Workout }) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    borderRadius: radii.smallCard,
-  },
   texts: { flex: 1, gap: 2 },
 });

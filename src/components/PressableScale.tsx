@@ -13,7 +13,7 @@ export interface PressableScaleProps extends Omit<
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a button by default, which shrinks while pressed and dims while disabled. */
+/** The base of most controls: a button by default, which shrinks while pressed and dims while disabled. */
 export function PressableScale({
   style,
   disabled,
@@ -21,9 +21,9 @@ export function PressableScale({
   ...pressableProps
 }: PressableScaleProps) {
   const pressProgress = useSharedValue(0);
-  const restingOpacity = disabled ? DISABLED_OPACITY : 1;
+  const baseOpacity = disabled ? DISABLED_OPACITY : 1;
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: restingOpacity * (1 - PRESSED_OPACITY_LOSS * pressProgress.get()),
+    opacity: baseOpacity * (1 - PRESSED_OPACITY_LOSS * pressProgress.get()),
     transform: [{ scale: 1 - PRESSED_SCALE_LOSS * pressProgress.get() }],
   }));
   return (

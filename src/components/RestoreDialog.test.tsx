@@ -49,7 +49,7 @@ describe('a valid backup', () => {
     expect(await readStoredData(services)).toEqual(currentData);
   });
 
-  test('replaces the data and says so', async () => {
+  test('replaces the data and shows "Backup restored"', async () => {
     const services = await openSettings();
     await pickFile(services, backupText);
 
@@ -80,7 +80,7 @@ describe('a valid backup', () => {
     expect(services.photoPicker.encodePhoto).toHaveBeenCalledTimes(1);
   });
 
-  test('is not called restored while it cannot be stored', async () => {
+  test('shows no success dialog when the write fails', async () => {
     const services = await openSettings();
     services.keyValue.shouldFail = (operation) => operation === 'setItem';
     await pickFile(services, backupText);

@@ -1,25 +1,10 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type PropsWithChildren, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useViewportTop } from '../context/ViewportContext';
-import { MAX_CONTENT_WIDTH, spacing } from '../theme/metrics';
+import { spacing } from '../theme/metrics';
 import { PageBackground } from './PageBackground';
-
-/** The centred column of a screen's content. */
-export const contentColumnStyle: ViewStyle = {
-  width: '100%',
-  maxWidth: MAX_CONTENT_WIDTH,
-  alignSelf: 'center',
-  paddingHorizontal: spacing.lg,
-};
-
-/** The space that keeps the end of a screen's content clear of the tab bar or the home indicator. */
-export function useBottomPadding(): number {
-  const tabBarHeight = use(BottomTabBarHeightContext);
-  const { bottom } = useSafeAreaInsets();
-  return tabBarHeight === undefined ? Math.max(bottom, spacing.lg) : tabBarHeight + spacing.sm;
-}
+import { contentColumnStyle, useBottomPadding } from './screenLayout';
 
 interface ScreenProps {
   /** Stays above the scrolling content. */

@@ -17,7 +17,7 @@ interface SheetProps {
 
 /**
  * Open for as long as it is mounted. `children` render one pass after their owner, so a text
- * field's state belongs in a component inside the sheet.
+ * field inside it must be uncontrolled.
  */
 export function Sheet({ title, footer, onDismiss, children }: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { spacing } from '../theme/metrics';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
-import { contentColumnStyle } from './Screen';
+import { contentColumnStyle } from './screenLayout';
 
 /** Shows a storage failure above `children`, which move down so that it covers no control. */
 export function StorageNoticeLayout({ children }: PropsWithChildren) {

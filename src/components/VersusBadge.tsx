@@ -6,11 +6,11 @@ import { AppText } from './AppText';
 
 export const VERSUS_BADGE_SIZE = 42;
 
-export function VersusBadge() {
+export function VersusBadge({ size = VERSUS_BADGE_SIZE }: { size?: number }) {
   const { t } = useTranslation();
   return (
-    <View style={useStyles().badge}>
-      <AppText variant="cardTitle" maxScale={1} color="onGold">
+    <View style={[useStyles().badge, { width: size, height: size }]}>
+      <AppText variant="cardTitle" size={size * 0.36} maxScale={1} color="onGold">
         {t('common.versus')}
       </AppText>
     </View>
@@ -19,8 +19,6 @@ export function VersusBadge() {
 
 const useStyles = createStylesHook((palette) => ({
   badge: {
-    width: VERSUS_BADGE_SIZE,
-    height: VERSUS_BADGE_SIZE,
     borderRadius: radii.pill,
     alignItems: 'center',
     justifyContent: 'center',

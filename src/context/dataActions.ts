@@ -29,7 +29,7 @@ export function createDataActions(store: StateStore, persistence: Persistence, s
   }
 
   /** Runs exclusively, so that no photo cleanup comes between the file and the state that names it. */
-  function withSavedPhoto(
+  function savePhotoAndApply(
     photoBase64: string | null,
     applyChange: (photoUri: string | null) => void,
   ) {
@@ -41,7 +41,7 @@ export function createDataActions(store: StateStore, persistence: Persistence, s
   return {
     /** Rejects, and changes nothing, if the photo file cannot be written. */
     saveProfile: ({ nickname, weightKg, photoBase64 }: ProfileUpdate) =>
-      withSavedPhoto(photoBase64 ?? null, (newPhotoUri) =>
+      savePhotoAndApply(photoBase64 ?? null, (newPhotoUri) =>
         updateData((data) => ({
           ...data,
           profile: {
@@ -68,7 +68,7 @@ export function createDataActions(store: StateStore, persistence: Persistence, s
      * that was stored. Rejects, and changes nothing, if the photo file cannot be written.
      */
     restoreData: async (data: AppData, photoBase64: string | null): Promise<boolean> => {
-      await withSavedPhoto(data.profile && photoBase64, (photoUri) =>
+      await savePhotoAndApply(data.profile ? photoBase64 : null, (photoUri) =>
         replaceData({ ...data, profile: data.profile && { ...data.profile, photoUri } }),
       );
       return persistence.save();

@@ -20,7 +20,7 @@ function resumeSessions({ data, sessions }: LoadedState, nowMs: number) {
   };
 }
 
-/** Keeps storage in step with `store`. Its tasks run one at a time, in the order of the calls. */
+/** Synchronises storage with `store`. Its tasks run one at a time, in the order of the calls. */
 export class Persistence {
   private readonly store: StateStore;
   private readonly services: Services;
@@ -61,7 +61,7 @@ export class Persistence {
         hasReadError: loaded.hasReadError,
         isLoaded: true,
       });
-      if (await this.writeState()) await this.removeLeftovers(this.writer);
+      if (await this.writeState()) await this.tryRemoveUnusedValues(this.writer);
     });
   }
 
@@ -80,9 +80,9 @@ export class Persistence {
       () => true,
       () => false,
     );
-    if (this.store.getState().hasWriteError === isStored) {
-      this.store.setState({ hasWriteError: !isStored });
-    }
+    const hasWriteError = !isStored;
+    if (this.store.getState().hasWriteError !== hasWriteError)
+      this.store.setState({ hasWriteError });
     return isStored;
   }
 
@@ -101,11 +101,11 @@ export class Persistence {
     } else if (data !== this.storedData) {
       await writer.commitData(data, session);
       this.storedData = data;
-      await this.removeLeftovers(writer);
+      await this.tryRemoveUnusedValues(writer);
     }
   }
 
-  /** A failed removal rejects here, because the trainee was promised that the old data is gone. */
+  /** Rejects if a removal fails, so that the replacement is not reported as complete. */
   private async replaceStoredData(writer: StateWriter, data: AppData, session: Session | null) {
     await writer.replaceData(data, session);
     this.storedData = data;
@@ -116,7 +116,7 @@ export class Persistence {
   }
 
   /** A failure only leaves unused values behind, which the next commit or launch removes. */
-  private async removeLeftovers(writer: StateWriter): Promise<void> {
+  private async tryRemoveUnusedValues(writer: StateWriter): Promise<void> {
     await this.removeUnusedValues(writer).catch(() => undefined);
   }
 

@@ -30,7 +30,7 @@ export function createSessionActions(
   }
 
   /** Calls `handleRunning` with the advanced session unless there is none or its time is up. */
-  function withRunningSession(handleRunning: (session: Session, previous: Session) => void) {
+  function advanceRunningSession(handleRunning: (session: Session, previous: Session) => void) {
     const previous = store.getState().session;
     if (!previous) return;
     const session = advanceSession(previous, clock.now());
@@ -39,7 +39,7 @@ export function createSessionActions(
   }
 
   function updateSession(update: (session: Session) => Session) {
-    withRunningSession((session) => {
+    advanceRunningSession((session) => {
       store.setState({ session: update(session) });
       void persistence.save();
     });
@@ -56,7 +56,7 @@ export function createSessionActions(
     },
     /** Writes nothing unless the clock moved back, which invalidates the stored reference time. */
     tickSession: () =>
-      withRunningSession((session, previous) => {
+      advanceRunningSession((session, previous) => {
         store.setState({ session });
         if (session.measuredAtMs < previous.measuredAtMs) void persistence.save();
       }),
@@ -65,6 +65,6 @@ export function createSessionActions(
     logTap: (type: TapEvent['type']) => updateSession((session) => logTap(session, type)),
     undoTap: () => updateSession(undoTap),
     setPaused: (isPaused: boolean) => updateSession((session) => setPaused(session, isPaused)),
-    endWorkoutEarly: () => withRunningSession(finishWorkout),
+    endWorkoutEarly: () => advanceRunningSession(finishWorkout),
   };
 }

@@ -7,12 +7,16 @@ type Counter = (workout: Workout) => number;
 
 interface Condition {
   threshold: number;
-  /** True when a wrong score can meet the condition, so that an adjustment can take it back. */
+  /** True when a wrong score can meet the condition, so that an adjustment can revoke it. */
   isScoreBased: boolean;
   createCounter: () => Counter;
 }
 
-function requireTotal(threshold: number, getAmount: Counter, isScoreBased: boolean): Condition {
+function createTotalCondition(
+  threshold: number,
+  getAmount: Counter,
+  isScoreBased: boolean,
+): Condition {
   const createCounter = (): Counter => {
     let total = 0;
     return (workout) => (total += getAmount(workout));
@@ -20,29 +24,34 @@ function requireTotal(threshold: number, getAmount: Counter, isScoreBased: boole
   return { threshold, isScoreBased, createCounter };
 }
 
-function requireWorkoutCount(threshold: number): Condition {
-  return requireTotal(threshold, () => 1, false);
+function createWorkoutCountCondition(threshold: number): Condition {
+  return createTotalCondition(threshold, () => 1, false);
 }
 
-function requireRounds(threshold: number): Condition {
+function createRoundsCondition(threshold: number): Condition {
   return { threshold, isScoreBased: true, createCounter: () => (workout) => workout.rounds };
 }
 
-function requireResult(isMatch: (workout: Workout) => boolean): Condition {
+function createResultCondition(isMatch: (workout: Workout) => boolean): Condition {
   const countMatch: Counter = (workout) => (isMatch(workout) ? 1 : 0);
   return { threshold: 1, isScoreBased: true, createCounter: () => countMatch };
 }
 
-function requireWin(mode: RivalMode): Condition {
-  return requireResult((workout) => workout.verdict === 'win' && workout.rivalMode === mode);
+function createWinCondition(mode: RivalMode): Condition {
+  return createResultCondition(
+    (workout) => workout.verdict === 'win' && workout.rivalMode === mode,
+  );
 }
 
-function requireStartTime(isMatch: (localTime: string) => boolean): Condition {
-  const condition = requireResult((workout) => isMatch(getLocalTime(workout.startedAt)));
+function createStartTimeCondition(isMatch: (localTime: string) => boolean): Condition {
+  const condition = createResultCondition((workout) => isMatch(getLocalTime(workout.startedAt)));
   return { ...condition, isScoreBased: false };
 }
 
-function requireStreak(threshold: number, getPeriodIndex: (dayKey: DayKey) => number): Condition {
+function createStreakCondition(
+  threshold: number,
+  getPeriodIndex: (dayKey: DayKey) => number,
+): Condition {
   const createCounter = (): Counter => {
     // Local days can be out of order after travel, so the streak is measured in both directions.
     const periodIndexes = new Set<number>();
@@ -72,48 +81,48 @@ function isComebackWin({ verdict, rounds, roundTimes, rivalRounds }: Workout): b
   return halfwayRounds < rivalRounds / 2;
 }
 
-function defineVisible<Id extends string>(id: Id, condition: Condition) {
+function defineVisibleAchievement<Id extends string>(id: Id, condition: Condition) {
   return { id, hidden: false, ...condition };
 }
 
-function defineHidden<Id extends string>(id: Id, condition: Condition) {
+function defineHiddenAchievement<Id extends string>(id: Id, condition: Condition) {
   return { id, hidden: true, ...condition };
 }
 
 /** In display order. */
 export const ACHIEVEMENTS = [
-  defineVisible('firstWorkout', requireWorkoutCount(1)),
-  defineVisible('firstBeastWin', requireWin('beast')),
-  defineVisible('rounds10', requireRounds(10)),
-  defineVisible('rounds15', requireRounds(15)),
-  defineVisible('rounds20', requireRounds(20)),
-  defineVisible('rounds25', requireRounds(25)),
-  defineVisible('workouts5', requireWorkoutCount(5)),
-  defineVisible('workouts25', requireWorkoutCount(25)),
-  defineVisible('workouts100', requireWorkoutCount(100)),
-  defineVisible('clutchRound', requireResult(hasClutchRound)),
-  defineVisible('firstBestWin', requireWin('best')),
-  defineVisible('firstTargetWin', requireWin('target')),
-  defineVisible('streak7Days', requireStreak(7, getDayIndex)),
-  defineVisible('streak4Weeks', requireStreak(4, getWeekIndex)),
-  defineVisible(
+  defineVisibleAchievement('firstWorkout', createWorkoutCountCondition(1)),
+  defineVisibleAchievement('firstBeastWin', createWinCondition('beast')),
+  defineVisibleAchievement('rounds10', createRoundsCondition(10)),
+  defineVisibleAchievement('rounds15', createRoundsCondition(15)),
+  defineVisibleAchievement('rounds20', createRoundsCondition(20)),
+  defineVisibleAchievement('rounds25', createRoundsCondition(25)),
+  defineVisibleAchievement('workouts5', createWorkoutCountCondition(5)),
+  defineVisibleAchievement('workouts25', createWorkoutCountCondition(25)),
+  defineVisibleAchievement('workouts100', createWorkoutCountCondition(100)),
+  defineVisibleAchievement('clutchRound', createResultCondition(hasClutchRound)),
+  defineVisibleAchievement('firstBestWin', createWinCondition('best')),
+  defineVisibleAchievement('firstTargetWin', createWinCondition('target')),
+  defineVisibleAchievement('streak7Days', createStreakCondition(7, getDayIndex)),
+  defineVisibleAchievement('streak4Weeks', createStreakCondition(4, getWeekIndex)),
+  defineVisibleAchievement(
     'totalRounds1000',
-    requireTotal(1000, (workout) => workout.rounds, true),
+    createTotalCondition(1000, (workout) => workout.rounds, true),
   ),
-  defineHidden('oneRoundWin', requireResult(isOneRoundWin)),
-  defineHidden(
+  defineHiddenAchievement('oneRoundWin', createResultCondition(isOneRoundWin)),
+  defineHiddenAchievement(
     'firstTie',
-    requireResult((workout) => workout.verdict === 'tie'),
+    createResultCondition((workout) => workout.verdict === 'tie'),
   ),
-  defineHidden(
+  defineHiddenAchievement(
     'lateWorkout',
-    requireStartTime((time) => time >= '22:00' || time < '04:00'),
+    createStartTimeCondition((time) => time >= '22:00' || time < '04:00'),
   ),
-  defineHidden(
+  defineHiddenAchievement(
     'earlyWorkout',
-    requireStartTime((time) => time >= '04:00' && time < '06:00'),
+    createStartTimeCondition((time) => time >= '04:00' && time < '06:00'),
   ),
-  defineHidden('comebackWin', requireResult(isComebackWin)),
+  defineHiddenAchievement('comebackWin', createResultCondition(isComebackWin)),
 ];
 
 export type AchievementDefinition = (typeof ACHIEVEMENTS)[number];

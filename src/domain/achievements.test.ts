@@ -7,13 +7,16 @@ import { evaluateAchievements, findUnlock, getAchievementProgress } from './achi
 import { addWorkout, applyEarnedUnlocks, deleteWorkout, sortWorkouts } from './history';
 import { AchievementUnlockSchema } from './schemas';
 
-const buildOne = (overrides) => [buildWorkout(overrides)];
-const buildMany = (count, overrides = {}) => buildDailyWorkouts(Array(count).fill(overrides));
-const buildAt = (...timestamps) => timestamps.map((startedAt) => buildWorkout({ startedAt }));
-const buildOnDays = (...days) => buildAt(...days.map((day) => `2026-${day}T18:00:00+09:00`));
-const buildAtTime = (time) => buildAt(`2027-01-08T${time}:00+09:00`);
+const buildSingleWorkoutHistory = (overrides) => [buildWorkout(overrides)];
+const buildDailyHistory = (count, overrides = {}) =>
+  buildDailyWorkouts(Array(count).fill(overrides));
+const buildHistoryAt = (...timestamps) =>
+  timestamps.map((startedAt) => buildWorkout({ startedAt }));
+const buildHistoryOnDays = (...days) =>
+  buildHistoryAt(...days.map((day) => `2026-${day}T18:00:00+09:00`));
+const buildHistoryAtTime = (time) => buildHistoryAt(`2027-01-08T${time}:00+09:00`);
 const buildWinWithEarlyRounds = (earlyRoundCount) =>
-  buildOne({
+  buildSingleWorkoutHistory({
     rounds: 13,
     roundTimes: [...Array(earlyRoundCount).fill(600), ...Array(13 - earlyRoundCount).fill(900)],
   });
@@ -26,14 +29,18 @@ function isUnlocked(id, workouts) {
 const THRESHOLD_CASES = [
   [
     'firstWorkout',
-    buildOne({ completed: false, rounds: 1 }),
-    buildOne({ completed: false, rounds: 0, partialReps: 15 }),
+    buildSingleWorkoutHistory({ completed: false, rounds: 1 }),
+    buildSingleWorkoutHistory({ completed: false, rounds: 0, partialReps: 15 }),
   ],
-  ...[5, 25, 100].map((count) => [`workouts${count}`, buildMany(count), buildMany(count - 1)]),
+  ...[5, 25, 100].map((count) => [
+    `workouts${count}`,
+    buildDailyHistory(count),
+    buildDailyHistory(count - 1),
+  ]),
   ...[10, 15, 20, 25].map((rounds) => [
     `rounds${rounds}`,
-    buildOne({ rounds }),
-    buildOne({ rounds: rounds - 1, partialReps: 29 }),
+    buildSingleWorkoutHistory({ rounds }),
+    buildSingleWorkoutHistory({ rounds: rounds - 1, partialReps: 29 }),
   ]),
   ...[
     ['firstBeastWin', 'beast'],
@@ -41,25 +48,33 @@ const THRESHOLD_CASES = [
     ['firstTargetWin', 'target'],
   ].map(([id, rivalMode]) => [
     id,
-    buildOne({ rivalMode, rounds: 13 }),
-    buildOne({ rivalMode, rounds: 12, partialReps: 29 }),
+    buildSingleWorkoutHistory({ rivalMode, rounds: 13 }),
+    buildSingleWorkoutHistory({ rivalMode, rounds: 12, partialReps: 29 }),
   ]),
-  ['streak7Days', buildMany(7), buildMany(6)],
+  ['streak7Days', buildDailyHistory(7), buildDailyHistory(6)],
   [
     'streak4Weeks',
-    buildOnDays('11-08', '11-09', '11-22', '11-23'),
-    buildOnDays('11-02', '11-09', '11-16', '11-22'),
+    buildHistoryOnDays('11-08', '11-09', '11-22', '11-23'),
+    buildHistoryOnDays('11-02', '11-09', '11-16', '11-22'),
   ],
-  ['totalRounds1000', buildMany(40, { rounds: 25 }), buildMany(37, { rounds: 27 })],
+  ['totalRounds1000', buildDailyHistory(40, { rounds: 25 }), buildDailyHistory(37, { rounds: 27 })],
   [
     'clutchRound',
-    buildOne({ rounds: 1, roundTimes: [1140] }),
-    buildOne({ rounds: 1, roundTimes: [1139] }),
+    buildSingleWorkoutHistory({ rounds: 1, roundTimes: [1140] }),
+    buildSingleWorkoutHistory({ rounds: 1, roundTimes: [1139] }),
   ],
-  ['oneRoundWin', buildOne({ rounds: 13 }), buildOne({ rounds: 12, partialReps: 29 })],
-  ['firstTie', buildOne({ rounds: 12 }), buildOne({ rounds: 11, partialReps: 29 })],
-  ['lateWorkout', buildAtTime('22:00'), buildAtTime('21:59')],
-  ['earlyWorkout', buildAtTime('04:00'), buildAtTime('03:59')],
+  [
+    'oneRoundWin',
+    buildSingleWorkoutHistory({ rounds: 13 }),
+    buildSingleWorkoutHistory({ rounds: 12, partialReps: 29 }),
+  ],
+  [
+    'firstTie',
+    buildSingleWorkoutHistory({ rounds: 12 }),
+    buildSingleWorkoutHistory({ rounds: 11, partialReps: 29 }),
+  ],
+  ['lateWorkout', buildHistoryAtTime('22:00'), buildHistoryAtTime('21:59')],
+  ['earlyWorkout', buildHistoryAtTime('04:00'), buildHistoryAtTime('03:59')],
   ['comebackWin', buildWinWithEarlyRounds(5), buildWinWithEarlyRounds(6)],
 ];
 
@@ -89,15 +104,17 @@ test.each([
   ['earlyWorkout', '05:59', true],
   ['earlyWorkout', '06:00', false],
 ])('%s for a start at %s is %s', (id, time, expected) => {
-  expect(isUnlocked(id, buildAtTime(time))).toBe(expected);
+  expect(isUnlocked(id, buildHistoryAtTime(time))).toBe(expected);
 });
 
 test('a win by two rounds is no one-round win', () => {
-  expect(isUnlocked('oneRoundWin', buildOne({ rounds: 14 }))).toBe(false);
+  expect(isUnlocked('oneRoundWin', buildSingleWorkoutHistory({ rounds: 14 }))).toBe(false);
 });
 
 test('a win with a missing split is no comeback', () => {
-  expect(isUnlocked('comebackWin', buildOne({ rounds: 13, roundTimes: [700] }))).toBe(false);
+  expect(
+    isUnlocked('comebackWin', buildSingleWorkoutHistory({ rounds: 13, roundTimes: [700] })),
+  ).toBe(false);
 });
 
 test('a daily streak in New York survives the clock change', () => {
@@ -105,7 +122,7 @@ test('a daily streak in New York survives the clock change', () => {
     (day) => `2026-03-${day}T07:00:00${day < '08' ? '-05:00' : '-04:00'}`,
   );
 
-  expect(isUnlocked('streak7Days', buildAt(...timestamps))).toBe(true);
+  expect(isUnlocked('streak7Days', buildHistoryAt(...timestamps))).toBe(true);
 });
 
 test('two workouts on one day, the second starting at 23:50, are one streak day', () => {
@@ -114,7 +131,7 @@ test('two workouts on one day, the second starting at 23:50, are one streak day'
   expect(
     getAchievementProgress(
       streak,
-      buildAt('2027-01-08T07:00:00+09:00', '2027-01-08T23:50:00+09:00'),
+      buildHistoryAt('2027-01-08T07:00:00+09:00', '2027-01-08T23:50:00+09:00'),
     ),
   ).toBe(1);
 });

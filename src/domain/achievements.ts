@@ -68,7 +68,7 @@ export function isFirstBeastWin(unlocks: readonly AchievementUnlock[], workoutId
 }
 
 /**
- * Removes the score-based unlocks of `workoutId`. An unlock that `workouts` cannot earn rests on
+ * Removes the score-based unlocks of `workoutId`. An unlock that `workouts` cannot earn depends on
  * deleted workouts and stays, because a deletion never revokes one.
  */
 export function revokeScoreUnlocks(

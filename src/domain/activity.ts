@@ -1,5 +1,5 @@
 import sumBy from 'lodash/sumBy';
-import { addDays, type DayKey, DAYS_PER_WEEK, getWeekDays } from './dates';
+import { addDays, type DayKey, DAYS_PER_WEEK, getWeekStart } from './dates';
 import type { Workout } from './schemas';
 import { summarizePeriods } from './statistics';
 
@@ -22,8 +22,7 @@ export interface Activity {
 
 /** The last ACTIVITY_WEEK_COUNT weeks, the current one included. */
 export function summarizeActivity(workouts: readonly Workout[], today: DayKey): Activity {
-  const [monday = today] = getWeekDays(today);
-  const firstDay = addDays(monday, -(ACTIVITY_WEEK_COUNT - 1) * DAYS_PER_WEEK);
+  const firstDay = addDays(getWeekStart(today), -(ACTIVITY_WEEK_COUNT - 1) * DAYS_PER_WEEK);
   const keys = Array.from({ length: ACTIVITY_WEEK_COUNT * DAYS_PER_WEEK }, (_, index) =>
     addDays(firstDay, index),
   );

@@ -40,7 +40,7 @@ export function hasLoggedRound(previous: Session, current: Session): boolean {
 
 /**
  * The cue for the round just logged: 'behind' only if the rival ended that round first. It uses
- * the unrounded lead, so it is also true while the gauge reads "Level".
+ * the unrounded lead, so it can be 'behind' while the gauge reads "Level".
  */
 export function getRoundCue({ taps, rivalRounds, elapsedMs }: Session): 'ahead' | 'behind' {
   return calculateLead(summarizeTaps(taps), rivalRounds, elapsedMs / 1000) < 0 ? 'behind' : 'ahead';

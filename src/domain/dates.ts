@@ -34,25 +34,25 @@ export function toLocalTimestamp(epochMs: number): string {
 }
 
 /** A timestamp with an offset keeps its own local time; one in UTC is read in the phone's zone. */
-function withLocalOffset(timestamp: string): string {
+function applyLocalOffset(timestamp: string): string {
   return timestamp.endsWith('Z') ? toLocalTimestamp(Date.parse(timestamp)) : timestamp;
 }
 
 /** Adds `seconds` and keeps the UTC offset of `timestamp`. */
 export function addSeconds(timestamp: string, seconds: number): string {
-  const offset = withLocalOffset(timestamp).slice(-6);
+  const offset = applyLocalOffset(timestamp).slice(-6);
   const magnitude = Number(offset.slice(1, 3)) * 60 + Number(offset.slice(4));
   const offsetMinutes = offset.startsWith('-') ? -magnitude : magnitude;
   return formatTimestamp(Date.parse(timestamp) + seconds * 1000, offsetMinutes);
 }
 
 export function getDayKey(timestamp: string): DayKey {
-  return withLocalOffset(timestamp).slice(0, 10);
+  return applyLocalOffset(timestamp).slice(0, 10);
 }
 
 /** The local time of day as `hh:mm`. */
 export function getLocalTime(timestamp: string): string {
-  return withLocalOffset(timestamp).slice(11, 16);
+  return applyLocalOffset(timestamp).slice(11, 16);
 }
 
 /** Days since 1970-01-01. Consecutive calendar days differ by 1, also across clock changes. */
@@ -69,9 +69,13 @@ export function getWeekIndex(dayKey: DayKey): number {
   return Math.floor((getDayIndex(dayKey) + EPOCH_WEEKDAY_INDEX) / DAYS_PER_WEEK);
 }
 
-/** The seven days, Monday first, of the week that contains `dayKey`. */
-export function getWeekDays(dayKey: DayKey): DayKey[] {
+/** The Monday of the week that contains `dayKey`. */
+export function getWeekStart(dayKey: DayKey): DayKey {
   const mondayIndex = getWeekIndex(dayKey) * DAYS_PER_WEEK - EPOCH_WEEKDAY_INDEX;
-  const daysToMonday = mondayIndex - getDayIndex(dayKey);
-  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDays(dayKey, daysToMonday + index));
+  return addDays(dayKey, mondayIndex - getDayIndex(dayKey));
+}
+
+export function getWeekDays(dayKey: DayKey): DayKey[] {
+  const monday = getWeekStart(dayKey);
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDays(monday, index));
 }

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import {
   calculateGap,
-  compareWithRecord,
+  compareSplitWithBest,
   getMarkerPositions,
   getProjectedRounds,
   getRepsToWin,
@@ -146,7 +146,7 @@ test.each([
   [[78, 190], [90], { kind: 'beyond', round: 2 }],
   [[], [], { kind: 'beyond', round: 1 }],
   [[], [90], { kind: 'firstRound', seconds: 90 }],
-  [[78], null, { kind: 'noRecord' }],
-])('splits %j against the record %j give %j', (roundTimes, recordRoundTimes, expected) => {
-  expect(compareWithRecord(roundTimes, recordRoundTimes)).toEqual(expected);
+  [[78], null, { kind: 'noBest' }],
+])('splits %j against the record %j give %j', (roundTimes, bestRoundTimes, expected) => {
+  expect(compareSplitWithBest(roundTimes, bestRoundTimes)).toEqual(expected);
 });

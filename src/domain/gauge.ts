@@ -11,8 +11,8 @@ export interface Gap {
   rounds: number;
 }
 
-export type RecordComparison =
-  | { kind: 'noRecord' }
+export type SplitComparison =
+  | { kind: 'noBest' }
   | { kind: 'firstRound'; seconds: number }
   | { kind: 'beyond'; round: number }
   | { kind: Standing; round: number; seconds: number };
@@ -29,10 +29,13 @@ export function calculateLead(score: Score, rivalRounds: number, elapsedSec: num
   return scaledLead / (REPS_PER_ROUND * WORKOUT_DURATION_SEC);
 }
 
+export function roundLead(leadRounds: number): Gap {
+  const rounds = Math.round(Math.abs(leadRounds) * 10) / 10;
+  return { standing: getStanding(Math.sign(leadRounds) * rounds), rounds };
+}
+
 export function calculateGap(score: Score, rivalRounds: number, elapsedSec: number): Gap {
-  const lead = calculateLead(score, rivalRounds, elapsedSec);
-  const rounds = Math.round(Math.abs(lead) * 10) / 10;
-  return { standing: getStanding(Math.sign(lead) * rounds), rounds };
+  return roundLead(calculateLead(score, rivalRounds, elapsedSec));
 }
 
 /** The gap at the second that the timer shows. */
@@ -69,17 +72,17 @@ export function getRivalRoundEndSec(round: number, rivalRounds: number): number 
   return round > rivalRounds ? null : Math.ceil((round * WORKOUT_DURATION_SEC) / rivalRounds);
 }
 
-/** Compares the last entry of `roundTimes` with the same round of the record, if there is one. */
-export function compareWithRecord(
+/** Compares the last entry of `roundTimes` with the same round of the best workout, if there is one. */
+export function compareSplitWithBest(
   roundTimes: readonly number[],
-  recordRoundTimes: readonly number[] | null,
-): RecordComparison {
-  if (!recordRoundTimes) return { kind: 'noRecord' };
+  bestRoundTimes: readonly number[] | null,
+): SplitComparison {
+  if (!bestRoundTimes) return { kind: 'noBest' };
   const round = Math.max(1, roundTimes.length);
-  const recordSec = recordRoundTimes[round - 1];
-  if (recordSec === undefined) return { kind: 'beyond', round };
+  const bestSec = bestRoundTimes[round - 1];
+  if (bestSec === undefined) return { kind: 'beyond', round };
   const loggedSec = roundTimes.at(-1);
-  if (loggedSec === undefined) return { kind: 'firstRound', seconds: recordSec };
-  const leadSec = Math.round(recordSec - loggedSec);
+  if (loggedSec === undefined) return { kind: 'firstRound', seconds: bestSec };
+  const leadSec = Math.round(bestSec - loggedSec);
   return { kind: getStanding(leadSec), round, seconds: Math.abs(leadSec) };
 }

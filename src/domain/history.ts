@@ -1,4 +1,4 @@
-import sortedIndexBy from 'lodash/sortedIndexBy';
+import sortBy from 'lodash/sortBy';
 import {
   evaluateAchievements,
   findUnlock,
@@ -7,23 +7,12 @@ import {
 } from './achievements';
 import { type AppData, INITIAL_DATA } from './appData';
 import { MAX_WORKOUT_COUNT } from './constants';
-import { addDays, type DayKey, getDayKey } from './dates';
 import type { Workout } from './schemas';
 import { calculateVerdict, type Score } from './score';
 
-/** Shifts start instants from 1900 onwards to positive numbers of equal length. */
-const SORT_KEY_OFFSET_MS = 2e14;
-
 /** Orders by start instant. The id breaks ties, so that the order is the same after a reload. */
-function getSortKey(workout: Workout): string {
-  return `${Date.parse(workout.startedAt) + SORT_KEY_OFFSET_MS}${workout.id}`;
-}
-
 export function sortWorkouts(workouts: readonly Workout[]): Workout[] {
-  return workouts
-    .map((workout) => ({ workout, key: getSortKey(workout) }))
-    .sort((first, second) => (first.key < second.key ? -1 : 1))
-    .map(({ workout }) => workout);
+  return sortBy(workouts, [({ startedAt }) => Date.parse(startedAt), 'id']);
 }
 
 export function findWorkout(workouts: readonly Workout[], workoutId: string): Workout | undefined {
@@ -46,8 +35,12 @@ export function applyEarnedUnlocks(data: AppData): AppData {
 /** Idempotent: a workout whose id is already in the history is ignored. */
 export function addWorkout(data: AppData, workout: Workout): AppData {
   if (findWorkout(data.workouts, workout.id)) return data;
-  const workouts = [...data.workouts];
-  workouts.splice(sortedIndexBy(workouts, workout, getSortKey), 0, workout);
+  // Only the workouts that start no earlier than the new one need sorting with it.
+  const startMs = Date.parse(workout.startedAt);
+  const index = data.workouts.findLastIndex(({ startedAt }) => Date.parse(startedAt) < startMs) + 1;
+  const workouts = data.workouts
+    .slice(0, index)
+    .concat(sortWorkouts([...data.workouts.slice(index), workout]));
   return applyEarnedUnlocks({ ...data, workouts });
 }
 
@@ -91,17 +84,4 @@ export function setNote(data: AppData, workoutId: string, note: string): AppData
   return updateWorkout(data, workoutId, ({ note: _previousNote, ...workout }) =>
     note === '' ? workout : { ...workout, note },
   );
-}
-
-/** UTC offsets span 26 hours, so local days are out of order by less than this many days. */
-const MAX_DAY_DISORDER = 2;
-
-/** The local days from `firstDay` onwards that have a workout. Reads only the end of `workouts`. */
-export function getWorkoutDaysSince(workouts: readonly Workout[], firstDay: DayKey): Set<DayKey> {
-  const boundaryDay = addDays(firstDay, -MAX_DAY_DISORDER);
-  const boundaryIndex = workouts.findLastIndex(
-    ({ startedAt }) => getDayKey(startedAt) < boundaryDay,
-  );
-  const days = workouts.slice(boundaryIndex + 1).map(({ startedAt }) => getDayKey(startedAt));
-  return new Set(days.filter((day) => day >= firstDay));
 }

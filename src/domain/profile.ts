@@ -10,8 +10,8 @@ const KG_PER_UNIT: Record<WeightUnit, number> = { kg: 1, lb: 0.45359237 };
 /** A number with a decimal point or comma, then an optional unit. */
 const WEIGHT_PATTERN = /^(\d+(?:[.,]\d*)?)\s*(?:(kg|lb)s?)?$/;
 
-export type FieldResult<Value, Error extends string> =
-  { isValid: true; value: Value } | { isValid: false; error: Error };
+export type FieldResult<Value, ErrorCode extends string> =
+  { isValid: true; value: Value } | { isValid: false; error: ErrorCode };
 
 /** `weightKg` in `unit`, to one decimal place. */
 export function convertWeight(weightKg: number, unit: WeightUnit): number {
@@ -52,8 +52,9 @@ export function parseWeight(
     return { isValid: true, value: savedWeightKg };
   }
   const [, amount, typedUnit = unit] = WEIGHT_PATTERN.exec(asciiText) ?? [];
-  const weightKg = Number(amount?.replace(',', '.')) * KG_PER_UNIT[unit];
-  return typedUnit === unit && v.is(WeightKgSchema, weightKg)
+  if (amount === undefined || typedUnit !== unit) return { isValid: false, error: 'outOfRange' };
+  const weightKg = Number(amount.replace(',', '.')) * KG_PER_UNIT[unit];
+  return v.is(WeightKgSchema, weightKg)
     ? { isValid: true, value: weightKg }
     : { isValid: false, error: 'outOfRange' };
 }

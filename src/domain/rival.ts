@@ -25,11 +25,6 @@ export function getRival(state: RivalState, workouts: readonly Workout[]): Rival
   }
 }
 
-/** The rival that a workout or a session was started against. */
-export function getRacedRival(race: Pick<Workout, 'rivalMode' | 'rivalRounds'>): Rival {
-  return { mode: race.rivalMode, rounds: race.rivalRounds };
-}
-
 export function getTargetRange(workouts: readonly Workout[]): { min: number; max: number } {
   const min = getBestRounds(workouts);
   return { min, max: min >= DEFAULT_MAX_TARGET ? min + MAX_TARGET_ABOVE_BEST : DEFAULT_MAX_TARGET };

@@ -3,7 +3,7 @@ import {
   calculateVerdict,
   estimateCalories,
   findBestWorkout,
-  getRecordRoundTimes,
+  getBestRoundTimes,
   getRoundDurations,
 } from './score';
 
@@ -53,7 +53,7 @@ test('round durations are the differences of the splits', () => {
 });
 
 test('a record with a missing split falls back to its even pace', () => {
-  expect(getRecordRoundTimes(buildWorkout({ rounds: 3, roundTimes: [100, 250] }))).toEqual([
+  expect(getBestRoundTimes(buildWorkout({ rounds: 3, roundTimes: [100, 250] }))).toEqual([
     400, 800, 1200,
   ]);
 });

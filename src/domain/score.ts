@@ -45,9 +45,9 @@ export function getAverageRoundSec(roundTimes: readonly number[]): number | null
   return lastRoundAtSec === undefined ? null : lastRoundAtSec / roundTimes.length;
 }
 
-/** The elapsed seconds at each round of `record`: its splits, or an even pace if any is missing. */
-export function getRecordRoundTimes(record: Workout): number[] {
-  const { rounds, roundTimes, durationSec } = record;
+/** The elapsed seconds at each round of `bestWorkout`: its splits, or an even pace if any is missing. */
+export function getBestRoundTimes(bestWorkout: Workout): number[] {
+  const { rounds, roundTimes, durationSec } = bestWorkout;
   if (roundTimes.length === rounds) return roundTimes;
   return Array.from({ length: rounds }, (_, index) => ((index + 1) * durationSec) / rounds);
 }

@@ -73,7 +73,7 @@ describe('logging', () => {
     expect(summarizeTaps(session.taps)).toMatchObject({ rounds: 1, partialReps: 0 });
   });
 
-  test('undoing a round brings the partial reps back', () => {
+  test('undoing a round restores the partial reps', () => {
     const session = undoTap(logTap(buildSession({ movementCount: 2 }), 'round'));
 
     expect(summarizeTaps(session.taps)).toMatchObject({ rounds: 0, partialReps: 15 });

@@ -1,5 +1,5 @@
 import { buildWorkout } from '../../test/builders';
-import { getLeadCurve, getRecordLeadCurve, getSplits } from './splits';
+import { getLeadCurve, getBestLeadCurve, getSplits } from './splits';
 
 test('each split is measured against the even pace of the rival', () => {
   const splits = getSplits(buildWorkout({ roundTimes: [68.4, 168.4, 280] }));
@@ -45,11 +45,11 @@ test('the lead curve of a workout that ended early stops at its end', () => {
 test('a record is drawn against the rival of the workout beside it', () => {
   const record = buildWorkout({ rounds: 15, rivalRounds: 14 });
 
-  expect(getRecordLeadCurve(record, 12).at(-1)?.leadRounds).toBe(3);
+  expect(getBestLeadCurve(record, 12).at(-1)?.leadRounds).toBe(3);
 });
 
 test('a record with a missing split falls back to its even pace', () => {
   const record = buildWorkout({ rounds: 2, roundTimes: [100] });
 
-  expect(getRecordLeadCurve(record, 0)[1]).toEqual({ atSec: 600, leadRounds: 1 });
+  expect(getBestLeadCurve(record, 0)[1]).toEqual({ atSec: 600, leadRounds: 1 });
 });

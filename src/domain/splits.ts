@@ -1,6 +1,7 @@
-import { REPS_PER_ROUND, WORKOUT_DURATION_SEC } from './constants';
+import { WORKOUT_DURATION_SEC } from './constants';
+import { calculateLead } from './gauge';
 import type { Workout } from './schemas';
-import { getRecordRoundTimes, getRoundDurations, getTotalReps } from './score';
+import { getBestRoundTimes, getRoundDurations, type Score } from './score';
 
 export interface Split {
   /** Starts at 1. */
@@ -36,25 +37,24 @@ export function getSplits({ roundTimes, rivalRounds }: Workout): Split[] {
   }));
 }
 
-function getLeadPoint(atSec: number, progressRounds: number, rivalRounds: number): LeadPoint {
-  return { atSec, leadRounds: progressRounds - (rivalRounds * atSec) / WORKOUT_DURATION_SEC };
+function getLeadPoint(atSec: number, score: Score, rivalRounds: number): LeadPoint {
+  return { atSec, leadRounds: calculateLead(score, rivalRounds, atSec) };
 }
 
 /** The lead when `workout` ended, partial reps included. */
 export function getFinalLead(workout: Workout): LeadPoint {
-  const progressRounds = getTotalReps(workout) / REPS_PER_ROUND;
-  return getLeadPoint(workout.durationSec, progressRounds, workout.rivalRounds);
+  return getLeadPoint(workout.durationSec, workout, workout.rivalRounds);
 }
 
 /** The lead at the start, at each round that has a split, and at the end. */
 export function getLeadCurve(workout: Workout): LeadPoint[] {
   const points = [0, ...workout.roundTimes].map((atSec, rounds) =>
-    getLeadPoint(atSec, rounds, workout.rivalRounds),
+    getLeadPoint(atSec, { rounds, partialReps: 0 }, workout.rivalRounds),
   );
   return [...points, getFinalLead(workout)];
 }
 
-/** The lead that `record` would have had over a rival of `rivalRounds`. */
-export function getRecordLeadCurve(record: Workout, rivalRounds: number): LeadPoint[] {
-  return getLeadCurve({ ...record, rivalRounds, roundTimes: getRecordRoundTimes(record) });
+/** The lead that `bestWorkout` would have had over a rival of `rivalRounds`. */
+export function getBestLeadCurve(bestWorkout: Workout, rivalRounds: number): LeadPoint[] {
+  return getLeadCurve({ ...bestWorkout, rivalRounds, roundTimes: getBestRoundTimes(bestWorkout) });
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Score } from '../domain/score';
 
-/** Returns a function that words a score for screen readers: "12 rounds plus 15 reps". */
+/** Returns a function that formats a score for screen readers: "12 rounds plus 15 reps". */
 export function useScoreLabel(): (score: Score) => string {
   const { t } = useTranslation();
   return ({ rounds, partialReps }) => {

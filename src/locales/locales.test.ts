@@ -24,7 +24,7 @@ test.each([
   ['en', 0, '0 rounds'],
   ['ko', 1, '1라운드'],
   ['ko', 2, '2라운드'],
-])('without Intl.PluralRules, %s words %i as "%s"', (language, count, expected) => {
+])('without Intl.PluralRules, %s formats %i as "%s"', (language, count, expected) => {
   expect(createI18n(language).t('common.rounds', { count })).toBe(expected);
 });
 

@@ -6,7 +6,7 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(),
 }));
 
-test('a haptic that the device rejects is skipped silently', async () => {
+test('a heavy haptic is requested from the device, and a rejection is handled', async () => {
   jest.mocked(impactAsync).mockRejectedValue(new Error('Simulated failure'));
 
   createHapticsService().playHaptic('heavy');

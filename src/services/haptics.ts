@@ -1,7 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import { runBestEffort } from './bestEffort';
 
-export type HapticPattern = 'light' | 'heavy' | 'success' | 'warning';
+export type HapticPattern = 'light' | 'heavy' | 'success';
 
 export interface HapticsService {
   playHaptic: (pattern: HapticPattern) => void;
@@ -11,7 +11,6 @@ const PATTERNS: Record<HapticPattern, () => Promise<void>> = {
   light: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
   heavy: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
-  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
 };
 
 export function createHapticsService(): HapticsService {

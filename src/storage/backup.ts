@@ -97,7 +97,7 @@ function findDuplicateIdIndex(workouts: readonly Workout[]): number {
   return -1;
 }
 
-function withCalculatedVerdict(workout: Workout): Workout {
+function recalculateVerdict(workout: Workout): Workout {
   const verdict = calculateVerdict(workout);
   return verdict === workout.verdict ? workout : { ...workout, verdict };
 }
@@ -112,7 +112,7 @@ function createBackup(file: BackupFile): Backup {
       profile: profile && { ...profile, photoUri: null },
       settings,
       rival: { ...rival, beastBeaten: rival.beastBeaten || rival.mode !== 'beast' },
-      workouts: sortWorkouts(file.workouts.map(withCalculatedVerdict)),
+      workouts: sortWorkouts(file.workouts.map(recalculateVerdict)),
       achievements: file.achievements.flatMap(({ id, unlockedAt, workoutId }) =>
         unlockedAt === null ? [] : { id, unlockedAt, workoutId },
       ),

@@ -23,7 +23,7 @@ function serializeChunks(workouts: readonly Workout[]): SerializedChunk[] {
 }
 
 /**
- * Decides which of `storedChunks` still hold and which chunks to write for `workouts`. Workouts
+ * Decides which of `storedChunks` are unchanged and which chunks to write for `workouts`. Workouts
  * are immutable, so object identity tells whether a stored one has changed.
  */
 export function planChunks(

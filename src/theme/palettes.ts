@@ -15,7 +15,7 @@ export interface Palette {
   /** The edge of a text field and the track of a switch that is off. */
   controlOutline: string;
   /** The parts of the muscle map that a movement does not target. */
-  restingMuscle: string;
+  inactiveMuscle: string;
   text: string;
   textSecondary: string;
 
@@ -78,7 +78,7 @@ export const lightPalette: Palette = {
   border: '#FEE5D3',
   divider: '#ECECEE',
   controlOutline: '#8A93A3',
-  restingMuscle: '#CBD5E1',
+  inactiveMuscle: '#CBD5E1',
   text: INK,
   textSecondary: '#5B6474',
   accentSoft: '#FDBA74',
@@ -106,7 +106,7 @@ export const darkPalette: Palette = {
   border: '#3D2B29',
   divider: '#242C3F',
   controlOutline: '#626D84',
-  restingMuscle: '#3E4A63',
+  inactiveMuscle: '#3E4A63',
   text: '#F8FAFC',
   textSecondary: '#A3ADBF',
   accentSoft: '#A5541F',

@@ -43,7 +43,7 @@ const COMMANDS = {
   start: ({ app, model }) => {
     if (model.session) return;
     app.startWorkout();
-    model.start(app.getState().session.workoutId, app.services.clock.now());
+    model.startSession(app.getState().session.workoutId, app.services.clock.now());
   },
   sendEvent: ({ app, model }, event, repeatCount) => {
     for (let index = 0; index < repeatCount; index += 1) {
@@ -54,19 +54,19 @@ const COMMANDS = {
   jumpClock: ({ app }, seconds) => app.services.clock.jump(seconds),
   restart: async (run) => {
     run.app = await launchStore(run.app.services);
-    run.model.restart(run.app.services.clock.now());
+    run.model.restartApp(run.app.services.clock.now());
   },
   adjust: ({ app, model }, index, reps) => {
     const workout = selectWorkout(model, index);
     if (!workout || workout.reps === reps) return;
     app.adjustScore(workout.id, { rounds: Math.floor(reps / 30), partialReps: reps % 30 });
-    model.adjust(workout, reps);
+    model.adjustScore(workout, reps);
   },
   delete: ({ app, model }, index) => {
     const workout = selectWorkout(model, index);
     if (!workout) return;
     app.deleteWorkout(workout.id);
-    model.delete(workout);
+    model.deleteWorkout(workout);
   },
   selectRival: ({ app, model }, targetRounds) => {
     app.selectPersonalRival(targetRounds);
@@ -91,7 +91,7 @@ const COMMANDS = {
   },
   retry: async ({ app, model }) => {
     await app.saveState();
-    model.save();
+    model.saveState();
   },
 };
 

@@ -36,7 +36,7 @@ export class ReferenceModel {
     return Math.floor(this.bestReps / 30);
   }
 
-  save() {
+  saveState() {
     if (this.failingWrites === 'all') return;
     const sessions = this.session ? { [this.session.id]: cloneDeep(this.session) } : {};
     Object.assign(this.stored.sessions, sessions);
@@ -53,7 +53,7 @@ export class ReferenceModel {
     this.hasUnstoredData = true;
   }
 
-  start(id, nowMs) {
+  startSession(id, nowMs) {
     const race = {
       id,
       startSec: Math.floor(nowMs / 1000),
@@ -61,15 +61,15 @@ export class ReferenceModel {
       rivalRounds: this.rivalRounds,
     };
     this.session = { ...race, clockMs: nowMs, elapsedMs: 0, isPaused: false, repsAfterTaps: [] };
-    this.save();
+    this.saveState();
   }
 
-  advance(session, nowMs) {
+  advanceSession(session, nowMs) {
     if (!session.isPaused) session.elapsedMs += Math.max(0, nowMs - session.clockMs);
     session.clockMs = nowMs;
   }
 
-  record({ id, startSec, rivalMode, rivalRounds, elapsedMs, repsAfterTaps }) {
+  recordWorkout({ id, startSec, rivalMode, rivalRounds, elapsedMs, repsAfterTaps }) {
     const workout = {
       id,
       startSec,
@@ -86,11 +86,11 @@ export class ReferenceModel {
     const { session } = this;
     if (!session) return;
     const hasClockMovedBack = nowMs < session.clockMs;
-    this.advance(session, nowMs);
+    this.advanceSession(session, nowMs);
     const reps = session.repsAfterTaps.at(-1) ?? 0;
 
     if (session.elapsedMs >= DURATION_MS || event === 'end') {
-      this.record(session);
+      this.recordWorkout(session);
       this.session = null;
     } else if (event === 'tick' && !hasClockMovedBack) return;
     else if (event === 'undo') session.repsAfterTaps.pop();
@@ -99,10 +99,10 @@ export class ReferenceModel {
       session.repsAfterTaps.push(reps - (reps % 30) + 30);
     else if (event === 'movement' && !session.isPaused)
       session.repsAfterTaps.push(reps + NEXT_STEP_REPS[reps % 30]);
-    this.save();
+    this.saveState();
   }
 
-  adjust(workout, reps) {
+  adjustScore(workout, reps) {
     this.changeData((data) => {
       workout.reps = reps;
       if (data.beastWinId !== workout.id) return;
@@ -110,12 +110,12 @@ export class ReferenceModel {
       if (!data.workouts.some(isBeastWin))
         Object.assign(data, { mode: 'beast', targetRounds: null });
     });
-    this.save();
+    this.saveState();
   }
 
-  delete(workout) {
+  deleteWorkout(workout) {
     this.changeData((data) => data.workouts.splice(data.workouts.indexOf(workout), 1));
-    this.save();
+    this.saveState();
   }
 
   selectRival(targetRounds) {
@@ -123,22 +123,22 @@ export class ReferenceModel {
       if (data.mode !== 'beast')
         Object.assign(data, { mode: targetRounds === null ? 'best' : 'target', targetRounds });
     });
-    this.save();
+    this.saveState();
   }
 
   replaceData(data = createInitialData()) {
     this.session = null;
     this.changeData((current) => Object.assign(current, cloneDeep(data)));
-    this.save();
+    this.saveState();
   }
 
-  restart(nowMs) {
+  restartApp(nowMs) {
     const sessions = sortBy(cloneDeep(Object.values(this.stored.sessions)), ['startSec', 'id']);
     this.data = cloneDeep(this.stored.data);
     this.hasUnstoredData = false;
-    for (const session of sessions) this.advance(session, nowMs);
+    for (const session of sessions) this.advanceSession(session, nowMs);
     this.session = sessions.at(-1)?.elapsedMs < DURATION_MS ? sessions.pop() : null;
-    for (const session of sessions) this.record(session);
-    this.save();
+    for (const session of sessions) this.recordWorkout(session);
+    this.saveState();
   }
 }

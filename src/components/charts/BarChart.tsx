@@ -4,8 +4,9 @@ import { createStylesHook, usePalette } from '../../context/ThemeContext';
 import { MIN_TARGET_SIZE, radii } from '../../theme/metrics';
 import { ChartCanvas } from './ChartCanvas';
 import type { ChartLabelProps } from './ChartLabel';
-import { GridLines, useValueAxis } from './ValueAxis';
+import { GridLines } from './GridLines';
 import { useChartLayout } from './useChartLayout';
+import { useValueAxis } from './useValueAxis';
 
 const PLOT_HEIGHT = 124;
 const MAX_BAR_COUNT = 7;

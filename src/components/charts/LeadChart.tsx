@@ -6,9 +6,10 @@ import { formatDuration } from '../../locales/formatters';
 import { ChartCanvas } from './ChartCanvas';
 import type { ChartLabelProps } from './ChartLabel';
 import { ChartLine } from './ChartLine';
-import { GridLines, useValueAxis } from './ValueAxis';
+import { GridLines } from './GridLines';
 import { createScale, getLinePath } from './scale';
 import { useChartLayout } from './useChartLayout';
+import { useValueAxis } from './useValueAxis';
 
 const PLOT_HEIGHT = 132;
 const TIME_TICKS = [

@@ -3,9 +3,10 @@ import { usePalette } from '../../context/ThemeContext';
 import { ChartCanvas } from './ChartCanvas';
 import type { ChartLabelProps } from './ChartLabel';
 import { ChartLine } from './ChartLine';
-import { GridLines, useValueAxis } from './ValueAxis';
+import { GridLines } from './GridLines';
 import { createScale } from './scale';
 import { useChartLayout } from './useChartLayout';
+import { useValueAxis } from './useValueAxis';
 
 const PLOT_HEIGHT = 116;
 const POINT_INSET = 14;

@@ -29,10 +29,10 @@ export const achievements = {
     clutchRound: { name: 'Clutch', description: 'Log a round in the final 60 seconds.' },
     firstBestWin: { name: 'Outdone', description: 'Win a race against your own best.' },
     firstTargetWin: { name: 'On target', description: 'Win a race against your target.' },
-    streak7Days: { name: '7-day streak', description: 'Work out on 7 days in a row.' },
+    streak7Days: { name: '7-day streak', description: 'Work out 7 days in a row.' },
     streak4Weeks: {
       name: '4-week streak',
-      description: 'Work out in 4 weeks in a row, Monday to Sunday.',
+      description: 'Work out at least once a week for 4 weeks in a row. Weeks start on Monday.',
     },
     totalRounds1000: {
       name: '1,000 rounds',

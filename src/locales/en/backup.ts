@@ -16,7 +16,7 @@ export const backup = {
   },
   failed: {
     title: 'The backup wasn’t restored',
-    message: 'Its photo couldn’t be saved, and nothing has changed. Free some space and try again.',
+    message: 'Its photo couldn’t be saved, and nothing has changed. Free up space and try again.',
   },
   refused: {
     title: 'This backup can’t be read',

@@ -14,6 +14,9 @@ export const common = {
   endedEarly: 'Ended early',
   rounds_one: '{{count}} round',
   rounds_other: '{{count}} rounds',
+  roundsUnit_one: 'round',
+  roundsUnit_other: 'rounds',
+  noBest: 'no score yet',
   reps_one: '{{count}} rep',
   reps_other: '{{count}} reps',
   scoreWithReps: '{{rounds}} plus {{reps}}',
@@ -40,6 +43,12 @@ export const common = {
     Achievements: 'Achievements',
     Settings: 'Settings',
   },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'Your changes haven’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   historyFull: {
     title: 'Your history is full',
     message:
@@ -47,8 +56,7 @@ export const common = {
   },
   storage: {
     readError: 'Some saved data couldn’t be read. It has been left untouched.',
-    writeError:
-      'Your latest changes aren’t saved yet. Keep the app open, free some space and retry.',
+    writeError: 'Your latest changes aren’t saved yet. Keep the app open, free up space and retry.',
   },
   crash: {
     title: 'Something went wrong',

@@ -3,7 +3,6 @@ export const countdown = {
   startsIn_one: 'Starts in {{count}} second',
   startsIn_other: 'Starts in {{count}} seconds',
   best: 'best {{score}}',
-  noBest: 'no score yet',
-  winningPace: '{{pace}} a round wins',
+  winningPace: '{{pace}} per round to win',
   safety: 'Train within your ability.\nStop if you feel pain or dizziness.',
 };

@@ -1,7 +1,6 @@
 export const detail = {
   notFound: 'Workout not found',
   share: 'Share',
-  adjustScore: 'Adjust score',
   delete: 'Delete workout',
   startedAt: '{{date}} · started at {{time}}',
   personalBest: 'Personal best',
@@ -42,11 +41,5 @@ export const detail = {
     placeholder: 'Band-assisted, slept badly…',
     counter: '{{length}} / {{limit}} · never shown on the share card',
     tooLong: '{{length}} / {{limit}} · shorten the note to save it',
-    discard: {
-      title: 'Discard your changes?',
-      message: 'What you typed hasn’t been saved.',
-      confirm: 'Discard',
-      cancel: 'Keep editing',
-    },
   },
 };

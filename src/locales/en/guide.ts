@@ -1,8 +1,8 @@
 export const guide = {
-  progress: 'Move {{number}} of {{total}}',
+  progress: 'Movement {{number}} of {{total}}',
   restore: 'Restore a backup',
-  next: 'Next move',
-  previous: 'Previous move',
+  next: 'Next movement',
+  previous: 'Previous movement',
   done: 'Done',
   worksYour: 'Works your',
   area: {

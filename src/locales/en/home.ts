@@ -7,7 +7,6 @@ export const home = {
   setNewTarget: 'Set a new target',
   targetBeaten: 'target beaten',
   yourBest: 'your best',
-  noBest: 'no score yet',
   roundsToBeat: 'rounds to beat',
   lastWorkout: 'Last workout',
   today: 'Today',
@@ -16,6 +15,6 @@ export const home = {
   dayNotTrained: '{{day}}: no workout',
   firstRace: {
     title: 'Your first race',
-    message: 'Do as many rounds as you can in 20 minutes. {{rounds}} rounds win.',
+    message: 'Do as many rounds as you can in 20 minutes. Finish {{rounds}} to win.',
   },
 };

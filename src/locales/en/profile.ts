@@ -24,11 +24,5 @@ export const profile = {
     pickFailed: 'The camera or gallery couldn’t be opened. Try again.',
     decodeFailed: 'That photo couldn’t be read. Try another one.',
   },
-  saveFailed: 'The photo couldn’t be saved. Free some space, or remove it, and save again.',
-  discard: {
-    title: 'Discard your changes?',
-    message: 'Your profile changes haven’t been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
+  saveFailed: 'The photo couldn’t be saved. Free up space or remove the photo, then save again.',
 };

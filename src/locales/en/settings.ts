@@ -11,7 +11,7 @@ export const settings = {
   theme: { label: 'Theme', light: 'Light', dark: 'Dark', system: 'System' },
   sounds: {
     label: 'Sounds',
-    description: 'Cues need Outround on screen. They play with the ringer off.',
+    description: 'Cues need Outround on screen. They play even in silent mode.',
   },
   vibration: 'Vibration',
   backup: {
@@ -33,7 +33,7 @@ export const settings = {
     message: 'Some saved data couldn’t be read and won’t be in it. Keep your earlier backups.',
     confirm: 'Share what’s readable',
   },
-  exportFailed: 'The file couldn’t be created or shared. Free some space and try again.',
+  exportFailed: 'The file couldn’t be created or shared. Free up space and try again.',
   deleteAll: {
     label: 'Delete all data',
     title: 'Delete all data?',

@@ -2,8 +2,6 @@ export const share = {
   title: 'Share card',
   action: 'Share',
   format: '20-minute AMRAP',
-  rounds_one: 'round',
-  rounds_other: 'rounds',
   calories: '{{calories}} kcal',
   estimated: 'estimated',
   estimatedWithDefaultWeight: 'estimated (default weight)',

@@ -10,8 +10,6 @@ export const stats = {
   workouts_other: '{{value}} workouts',
   rounds_one: '{{value}} round',
   rounds_other: '{{value}} rounds',
-  roundsUnit_one: 'round',
-  roundsUnit_other: 'rounds',
   calories: '{{value}}\u00A0estimated\u00A0kcal',
   noWorkouts: 'No workouts',
   recent: {

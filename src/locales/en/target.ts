@@ -9,7 +9,7 @@ export const target = {
   roundsToWin: 'rounds to win',
   repsToWin: 'reps in 20 minutes',
   hint: 'Your target becomes your rival until you change it.',
-  currentRival: 'Racing now: {{name}} · {{rounds}}',
+  currentRival: 'Current rival: {{name}} · {{rounds}}',
   raceBest: 'Race my best',
   unlocked: {
     title: 'Rival unlocked',

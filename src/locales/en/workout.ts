@@ -23,7 +23,7 @@ export const workout = {
   toWin: 'To win',
   moreReps_one: '{{count}} more rep',
   moreReps_other: '{{count}} more reps',
-  rivalPassed: 'Rival passed',
+  rivalPassed: 'Rival beaten',
   keepGoing: 'Keep going',
   lastRound: 'Last round {{duration}}',
   firstRound: 'First round',
@@ -32,12 +32,12 @@ export const workout = {
     ended: 'Rival ended round {{round}}, {{duration}} ago',
     none: 'Rival stops at {{rounds}}',
   },
-  record: {
+  bestSplit: {
     ahead: 'Round {{round}}: {{seconds}} s ahead of your best',
     level: 'Round {{round}}: level with your best',
     behind: 'Round {{round}}: {{seconds}} s behind your best',
     beyond: 'Round {{round}} is beyond your best',
     firstRound: 'Round 1 of your best took {{duration}}',
-    noRecord: 'No best yet: finish to set one',
+    noBest: 'No best yet: finish to set one',
   },
 };

@@ -19,21 +19,21 @@ export const backup: typeof english = {
   failed: {
     title: '복원하지 못했어요',
     message:
-      '사진을 저장하지 못해 아무것도 바꾸지 않았어요. 저장 공간을 확보한 뒤 다시 시도하세요.',
+      '사진을 저장하지 못해 아무것도 바꾸지 않았어요. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
   },
   refused: {
     title: '이 백업을 읽을 수 없어요',
     unchanged: '이 휴대폰의 데이터는 그대로예요.',
   },
   cause: {
-    unreadable: '파일을 열지 못했어요. 클라우드에 있는 파일이라면 내려받은 뒤 다시 시도하세요.',
+    unreadable: '파일을 열지 못했어요. 클라우드에 있는 파일이라면 내려받은 뒤 다시 시도해 주세요.',
     empty: '파일이 비어 있어요.',
     tooLarge: '파일이 백업 최대 크기인 {{limit}}MB보다 커요.',
     notText:
-      'UTF-8 텍스트 파일이 아니에요. Outround에서 만든 .json 파일을 선택하세요. 직접 수정했다면 UTF-8로 저장해 주세요.',
+      'UTF-8 텍스트 파일이 아니에요. Outround에서 만든 .json 파일을 선택해 주세요. 직접 수정했다면 UTF-8로 저장해 주세요.',
     damaged: '파일이 손상됐거나 중간에 잘렸어요. 파일을 휴대폰으로 다시 옮겨 주세요.',
-    notBackup: 'Outround 백업 파일이 아니에요. ‘백업’으로 만든 .json 파일을 선택하세요.',
-    newerVersion: '더 새로운 버전에서 만든 백업이에요. 앱을 업데이트한 뒤 다시 시도하세요.',
+    notBackup: 'Outround 백업 파일이 아니에요. ‘백업’으로 만든 .json 파일을 선택해 주세요.',
+    newerVersion: '더 최신 버전에서 만든 백업이에요. 앱을 업데이트한 뒤 다시 시도해 주세요.',
     tooManyWorkouts: '운동 기록이 보관 한도인 {{limit}}개보다 많아요.',
     duplicateId: '파일의 {{number}}번째 운동 기록이 앞선 기록과 ID가 같아요.',
     invalidWorkout: '파일의 {{number}}번째 운동 기록이 손상됐어요.',

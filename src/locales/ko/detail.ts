@@ -3,7 +3,6 @@ import type { detail as english } from '../en/detail';
 export const detail: typeof english = {
   notFound: '기록을 찾을 수 없어요',
   share: '공유',
-  adjustScore: '기록 수정',
   delete: '기록 삭제',
   startedAt: '{{date}} · {{time}} 시작',
   personalBest: '최고 기록',
@@ -17,7 +16,7 @@ export const detail: typeof english = {
     best: '최고 기록 ({{score}})',
     ahead: '{{rounds}}라운드 앞섬',
     behind: '{{rounds}}라운드 뒤처짐',
-    level: '동률',
+    level: '동점',
     description: '라이벌과의 격차예요. 최고: {{highest}}. 최저: {{lowest}}. 종료 시점: {{final}}.',
     bestDescription: '최고 기록({{score}})도 함께 표시돼요.',
   },
@@ -43,11 +42,5 @@ export const detail: typeof english = {
     placeholder: '밴드 보조, 수면 부족…',
     counter: '{{length}} / {{limit}} · 공유 카드에는 나오지 않아요',
     tooLong: '{{length}} / {{limit}} · 저장하려면 메모를 줄여 주세요',
-    discard: {
-      title: '저장하지 않고 닫을까요?',
-      message: '입력한 내용이 사라져요.',
-      confirm: '저장 안 함',
-      cancel: '계속 쓰기',
-    },
   },
 };

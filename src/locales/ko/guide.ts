@@ -17,7 +17,7 @@ export const guide: typeof english = {
     glutes: '엉덩이',
   },
   standard: {
-    pullUps: '팔을 쭉 펴고 매달린 뒤, 턱이 바를 넘을 때까지 당기세요.',
+    pullUps: '팔을 쭉 펴고 매달린 뒤, 턱이 철봉을 넘을 때까지 당기세요.',
     pushUps: '몸을 일직선으로 유지하며 가슴을 바닥까지 내린 뒤, 팔을 끝까지 펴세요.',
     squats: '엉덩이를 무릎 아래까지 내린 뒤, 완전히 일어서세요.',
   },

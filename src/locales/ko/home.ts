@@ -9,7 +9,6 @@ export const home: typeof english = {
   setNewTarget: '새 목표 설정',
   targetBeaten: '이미 넘은 목표',
   yourBest: '최고 기록',
-  noBest: '아직 기록 없음',
   roundsToBeat: '넘어야 할 라운드',
   lastWorkout: '최근 운동',
   today: '오늘',

@@ -22,14 +22,9 @@ export const profile: typeof english = {
     remove: '사진 삭제',
     loading: '사진을 준비하고 있어요',
     denied: '카메라나 사진에 접근할 권한이 없어요. 휴대폰 설정에서 허용할 수 있어요.',
-    pickFailed: '카메라나 갤러리를 열지 못했어요. 다시 시도하세요.',
+    pickFailed: '카메라나 갤러리를 열지 못했어요. 다시 시도해 주세요.',
     decodeFailed: '사진을 읽지 못했어요. 다른 사진을 골라 주세요.',
   },
-  saveFailed: '사진을 저장하지 못했어요. 저장 공간을 확보하거나 사진을 삭제한 뒤 다시 저장하세요.',
-  discard: {
-    title: '저장하지 않고 나갈까요?',
-    message: '프로필 변경 내용이 아직 저장되지 않았어요.',
-    confirm: '나가기',
-    cancel: '계속 수정',
-  },
+  saveFailed:
+    '사진을 저장하지 못했어요. 저장 공간을 확보하거나 사진을 삭제한 뒤 다시 저장해 주세요.',
 };

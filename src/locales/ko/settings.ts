@@ -19,7 +19,7 @@ export const settings: typeof english = {
   backup: {
     label: '백업',
     last: '{{date}}에 만들었어요. 다른 곳에 보관해 주세요.',
-    never: '아직 없어요. 다른 곳에 보관해 두세요',
+    never: '아직 없어요. 백업해서 다른 곳에 보관해 주세요.',
     failedTitle: '백업하지 못했어요',
     unrestorable: '나중에 복원할 수 없는 백업이라 만들지 않았어요. {{cause}}',
   },
@@ -28,14 +28,14 @@ export const settings: typeof english = {
     label: 'CSV 내보내기',
     description: '스프레드시트용 운동 기록',
     failedTitle: '내보내지 못했어요',
-    noWorkouts: '아직 내보낼 운동 기록이 없어요. 첫 대결을 마친 뒤 다시 시도하세요.',
+    noWorkouts: '아직 내보낼 운동 기록이 없어요. 첫 대결을 마친 뒤 다시 시도해 주세요.',
   },
   incompleteExport: {
     title: '일부 데이터가 빠져요',
     message: '읽지 못한 데이터는 파일에 담기지 않아요. 이전 백업을 지우지 말고 보관해 주세요.',
     confirm: '읽은 데이터만 공유',
   },
-  exportFailed: '파일을 만들거나 공유하지 못했어요. 저장 공간을 확보한 뒤 다시 시도하세요.',
+  exportFailed: '파일을 만들거나 공유하지 못했어요. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
   deleteAll: {
     label: '모든 데이터 삭제',
     title: '모든 데이터를 삭제할까요?',

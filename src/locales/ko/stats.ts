@@ -11,8 +11,6 @@ export const stats: typeof english = {
   workouts_other: '운동 {{value}}회',
   rounds_one: '{{value}}라운드',
   rounds_other: '{{value}}라운드',
-  roundsUnit_one: '라운드',
-  roundsUnit_other: '라운드',
   calories: '추정\u00A0{{value}}kcal',
   noWorkouts: '운동 기록 없음',
   recent: {

@@ -11,12 +11,12 @@ export const target: typeof english = {
   roundsToWin: '승리 기준\n라운드',
   repsToWin: '20분 동안\n총 횟수',
   hint: '바꾸기 전까지 이 목표가 라이벌이 돼요.',
-  currentRival: '현재 상대: {{name}} · {{rounds}}',
+  currentRival: '현재 라이벌: {{name}} · {{rounds}}',
   raceBest: '최고 기록과 대결',
   unlocked: {
     title: '라이벌 잠금 해제',
     message:
-      '비스트를 이겼어요!\n새 라이벌은 내 기록 {{rounds}}예요.\n더 높은 목표도 세울 수 있어요.',
+      '비스트를 이겼어요!\n새 라이벌은 최고 기록 {{rounds}}예요.\n더 높은 목표도 세울 수 있어요.',
     later: '나중에',
   },
 };

@@ -20,7 +20,7 @@ export const workout: typeof english = {
     confirm: '운동 끝내기',
     cancel: '계속 운동하기',
   },
-  gap: { ahead: '+{{rounds}} 앞서요', level: '동률', behind: '−{{rounds}} 뒤처져요' },
+  gap: { ahead: '+{{rounds}} 앞서요', level: '동점', behind: '−{{rounds}} 뒤처져요' },
   onPaceFor: '이 페이스면',
   toWin: '승리까지',
   moreReps_one: '{{count}}회 더',
@@ -34,12 +34,12 @@ export const workout: typeof english = {
     ended: '라이벌 {{round}}라운드 {{duration}} 전 완료',
     none: '라이벌은 {{rounds}}라운드까지',
   },
-  record: {
+  bestSplit: {
     ahead: '{{round}}라운드: 최고 기록보다 {{seconds}}초 빨라요',
     level: '{{round}}라운드: 최고 기록과 같아요',
     behind: '{{round}}라운드: 최고 기록보다 {{seconds}}초 느려요',
     beyond: '{{round}}라운드: 신기록 구간이에요',
     firstRound: '최고 기록의 1라운드: {{duration}}',
-    noRecord: '완주하면 최고 기록이 생겨요',
+    noBest: '완주하면 최고 기록이 생겨요',
   },
 };

@@ -50,7 +50,7 @@ test('introduces both competitors with their scores', async () => {
 test('shows the round time that beats the rival', async () => {
   await openCountdown();
 
-  expect(screen.getByText('1:32 a round wins')).toBeOnTheScreen();
+  expect(screen.getByText('1:32 per round to win')).toBeOnTheScreen();
 });
 
 test('is silent until three seconds are left', async () => {

@@ -2,7 +2,8 @@ import clamp from 'lodash/clamp';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Screen, useBottomPadding } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
+import { useBottomPadding } from '../../components/screenLayout';
 import { useIsLargeText } from '../../context/AccessibilityContext';
 import { SHORT_VIEWPORT_HEIGHT, useViewport } from '../../context/ViewportContext';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
@@ -16,7 +17,7 @@ import { useCountdown } from './useCountdown';
 const MIN_RING_SIZE = 120;
 const MAX_RING_SIZE = 400;
 
-function getSizes(width: number, height: number, isLargeText: boolean) {
+function calculateCountdownLayout(width: number, height: number, isLargeText: boolean) {
   if (width > height) {
     return {
       avatarSize: clamp(height - 310, 44, 96),
@@ -35,7 +36,7 @@ function getSizes(width: number, height: number, isLargeText: boolean) {
 export function CountdownScreen() {
   const { t } = useTranslation();
   const { width, height } = useViewport();
-  const { avatarSize, ringSize } = getSizes(width, height, useIsLargeText());
+  const { avatarSize, ringSize } = calculateCountdownLayout(width, height, useIsLargeText());
   const bottomPadding = useBottomPadding();
   const rival = useRival();
   const { remainingSec, cancelCountdown } = useCountdown();

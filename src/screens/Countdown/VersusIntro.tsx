@@ -59,7 +59,7 @@ export function VersusIntro({ rival, avatarSize }: { rival: Rival; avatarSize: n
         caption={
           bestWorkout
             ? t('countdown.best', { score: formatScore(bestWorkout) })
-            : t('countdown.noBest')
+            : t('common.noBest')
         }
         startOffset={-SLIDE_DISTANCE}
       >

@@ -10,7 +10,7 @@ import {
 import { buildData } from '../../../test/builders';
 import { createFakeServices } from '../../../test/fakes/fakeServices';
 
-async function swipe(translationX: number, velocityX = 0) {
+async function swipePager(translationX: number, velocityX = 0) {
   await act(async () =>
     fireGestureHandler(getByGestureTestId('guide-pager'), [{ translationX, velocityX }]),
   );
@@ -60,30 +60,30 @@ test.each([
   ['a flick left', -30, -1500, 3],
   ['a long swipe right', 300, 0, 1],
   ['a short drag', -30, 0, 2],
-])('from move 2, %s leads to the matching page', async (_name, distance, velocity, expected) => {
+])('from movement 2, %s leads to the matching page', async (_name, distance, velocity, expected) => {
   await launchApp();
   await pressTestId('guide-next');
 
-  await swipe(distance, velocity);
+  await swipePager(distance, velocity);
 
-  expect(screen.getByText(`Move ${expected} of 3`)).toBeOnTheScreen();
+  expect(screen.getByText(`Movement ${expected} of 3`)).toBeOnTheScreen();
 });
 
 test('a swipe stops at the first page', async () => {
   await launchApp();
 
-  await swipe(300);
+  await swipePager(300);
 
-  expect(screen.getByText('Move 1 of 3')).toBeOnTheScreen();
+  expect(screen.getByText('Movement 1 of 3')).toBeOnTheScreen();
 });
 
 test('Previous returns one page', async () => {
   await launchApp();
   await showLastPage();
 
-  await pressButton('Previous move');
+  await pressButton('Previous movement');
 
-  expect(screen.getByText('Move 2 of 3')).toBeOnTheScreen();
+  expect(screen.getByText('Movement 2 of 3')).toBeOnTheScreen();
 });
 
 test('the last page shows the safety notice', async () => {

@@ -5,10 +5,10 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { IconTile } from '../../components/IconTile';
-import { contentColumnStyle } from '../../components/Screen';
+import { contentColumnStyle, useContentWidth } from '../../components/screenLayout';
 import { useViewport } from '../../context/ViewportContext';
 import type { Movement } from '../../domain/constants';
-import { MAX_CONTENT_WIDTH, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { MovementDemo } from './MovementDemo';
 import { MuscleMap } from './MuscleMap';
 import { TARGET_AREAS } from './targetAreas';
@@ -26,9 +26,9 @@ interface MovementPageProps {
 
 export function MovementPage({ movement, isPlaying, hasSafetyNotice }: MovementPageProps) {
   const { t } = useTranslation();
-  const { width, height } = useViewport();
+  const { height } = useViewport();
   const { id, reps } = movement;
-  const cardWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * spacing.lg;
+  const cardWidth = useContentWidth();
   const picturesHeight =
     height - FIXED_CONTENT_HEIGHT - (hasSafetyNotice ? SAFETY_NOTICE_HEIGHT : 0);
   return (

@@ -49,7 +49,7 @@ export const MuscleMap = memo(function MuscleMap({
   const targetMuscles = getTargetMuscles(movement);
   const parts = BODY_PARTS.map((slug) => ({
     slug,
-    color: targetMuscles.includes(slug) ? palette.accent : palette.restingMuscle,
+    color: targetMuscles.includes(slug) ? palette.accent : palette.inactiveMuscle,
   }));
   return (
     <View aria-hidden style={styles.map}>

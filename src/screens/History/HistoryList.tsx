@@ -4,7 +4,7 @@ import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useIsPastFirstFrame } from '../../components/Deferred';
 import { DeleteWorkoutDialog } from '../../components/DeleteWorkoutDialog';
-import { contentColumnStyle, useBottomPadding } from '../../components/Screen';
+import { contentColumnStyle, useBottomPadding } from '../../components/screenLayout';
 import type { Workout } from '../../domain/schemas';
 import { groupWorkoutsByPeriod, type PeriodSummary } from '../../domain/statistics';
 import { HistoryRow } from './HistoryRow';

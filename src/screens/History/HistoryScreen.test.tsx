@@ -48,7 +48,7 @@ test('a row names the date, score, verdict and rival', async () => {
   );
 });
 
-test('a workout that ended early is labelled so', async () => {
+test('a workout that ended early shows "Ended early"', async () => {
   await openHistory([buildWorkout({ completed: false })]);
 
   expect(screen.getByTestId('history-row')).toHaveTextContent(/Ended early/);

@@ -10,7 +10,7 @@ test('a new trainee faces the Beast and is told what wins', async () => {
 
   expect(screen.getByText('The Beast')).toBeOnTheScreen();
   expect(screen.getByTestId('home-rival-rounds')).toHaveTextContent('12');
-  expect(screen.getByText(/13 rounds win/)).toBeOnTheScreen();
+  expect(screen.getByText(/Finish 13 to win/)).toBeOnTheScreen();
 });
 
 test('the target cannot be set before the Beast is beaten', async () => {
@@ -38,7 +38,7 @@ test('a beaten target stays the rival and a new one is offered', async () => {
   expect(screen.getByRole('button', { name: /Set a new target/ })).toBeOnTheScreen();
 });
 
-test('a last workout that ended early is labelled so', async () => {
+test('a last workout that ended early shows "Ended early"', async () => {
   await launchApp({ data: buildData({ workouts: buildDailyWorkouts([{ completed: false }]) }) });
 
   expect(screen.getByText('Yesterday · vs the Beast · Ended early')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { PressableCard } from '../../components/Card';
+import { PressableCard, rowCardStyle } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { VerdictChip } from '../../components/VerdictChip';
 import { useIsLargeText } from '../../context/AccessibilityContext';
@@ -10,7 +10,6 @@ import { useFormatters } from '../../context/LanguageContext';
 import { type DayKey, DAYS_PER_WEEK, getDayIndex, getDayKey } from '../../domain/dates';
 import type { Workout } from '../../domain/schemas';
 import { useScoreLabel } from '../../hooks/useScoreLabel';
-import { radii, spacing } from '../../theme/metrics';
 
 function useRelativeDay(day: DayKey, today: DayKey): string {
   const { t } = useTranslation();
@@ -42,7 +41,7 @@ export function LastWorkoutCard({ workout, today }: { workout: Workout; today: D
     <PressableCard
       aria-label={label.join(', ')}
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
-      style={styles.card}
+      style={rowCardStyle}
     >
       {!isLargeText && <IconTile icon="time" />}
       <View style={styles.texts}>
@@ -59,12 +58,5 @@ export function LastWorkoutCard({ workout, today }: { workout: Workout; today: D
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    borderRadius: radii.smallCard,
-  },
   texts: { flex: 1 },
 });

@@ -66,7 +66,7 @@ export function RaceCard() {
                 –
               </AppText>
             )}
-            <ScoreCaption text={t(bestWorkout ? 'home.yourBest' : 'home.noBest')} />
+            <ScoreCaption text={t(bestWorkout ? 'home.yourBest' : 'common.noBest')} />
           </>
         }
         rivalDetails={

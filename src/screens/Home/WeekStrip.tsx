@@ -6,19 +6,18 @@ import { useAppData } from '../../context/AppDataContext';
 import { useFormatters } from '../../context/LanguageContext';
 import { createStylesHook } from '../../context/ThemeContext';
 import { type DayKey, getWeekDays } from '../../domain/dates';
-import { getWorkoutDaysSince } from '../../domain/history';
+import { summarizePeriods } from '../../domain/statistics';
 import { radii, spacing } from '../../theme/metrics';
 
 export function WeekStrip({ today }: { today: DayKey }) {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const styles = useStyles();
-  const days = getWeekDays(today);
-  const workoutDays = getWorkoutDaysSince(useAppData('workouts'), days[0] ?? today);
+  const days = summarizePeriods(useAppData('workouts'), 'day', getWeekDays(today));
   return (
     <View style={styles.strip}>
-      {days.map((day) => {
-        const hasWorkout = workoutDays.has(day);
+      {days.map(({ key: day, workouts }) => {
+        const hasWorkout = workouts.length > 0;
         const label = t(hasWorkout ? 'home.dayTrained' : 'home.dayNotTrained', {
           day: formatDay(day, 'weekday'),
         });

@@ -3,11 +3,12 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Dialog } from '../../components/Dialog';
+import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { Notice } from '../../components/Notice';
 import { PrimaryButton } from '../../components/PrimaryButton';
-import { contentColumnStyle, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { contentColumnStyle } from '../../components/screenLayout';
 import { useAppState } from '../../context/AppDataContext';
 import { spacing } from '../../theme/metrics';
 import type { RootScreenProps } from '../routes';
@@ -74,13 +75,8 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
         )}
       </ScrollView>
       {blockedAction && (
-        <Dialog
-          title={t('profile.discard.title')}
-          message={t('profile.discard.message')}
-          confirmLabel={t('profile.discard.confirm')}
-          cancelLabel={t('profile.discard.cancel')}
-          isDestructive
-          onConfirm={() => discardEdits(blockedAction)}
+        <DiscardChangesDialog
+          onDiscard={() => discardEdits(blockedAction)}
           onDismiss={() => setBlockedAction(null)}
         />
       )}

@@ -10,15 +10,15 @@ const COLORS = [darkPalette.gold, artColors.orange, artColors.blue];
 const ARC_HEIGHT = 36;
 
 /** A repeatable pseudo-random number between 0 and 1. */
-function getFraction(index: number, seed: number): number {
+function getPseudoRandomFraction(index: number, seed: number): number {
   return ((index + 1) ** 2 * seed) % 1;
 }
 
 /** End positions as fractions of the half width and the height. The centre is left to the text. */
 const PARTICLES = Array.from({ length: PARTICLE_COUNT }, (_, index) => ({
-  x: (index % 2 === 0 ? -1 : 1) * (0.52 + 0.5 * getFraction(index, Math.SQRT2)),
+  x: (index % 2 === 0 ? -1 : 1) * (0.52 + 0.5 * getPseudoRandomFraction(index, Math.SQRT2)),
   y: 0.04 + (0.92 * index) / PARTICLE_COUNT,
-  degrees: 360 + 360 * getFraction(index, Math.E),
+  degrees: 360 + 360 * getPseudoRandomFraction(index, Math.E),
   color: COLORS[index % COLORS.length],
 }));
 

@@ -2,14 +2,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { Card, rowCardStyle } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { AverageRoundTile, CaloriesTile, StatTile, StatTileRow } from '../../components/StatTiles';
 import { useAppData } from '../../context/AppDataContext';
 import { useFormatters } from '../../context/LanguageContext';
 import { compareWithBest, getGainOnPrevious } from '../../domain/progress';
 import type { Workout } from '../../domain/schemas';
-import { radii, spacing } from '../../theme/metrics';
 
 export function ProgressSummary({ workout }: { workout: Workout }) {
   const { t } = useTranslation();
@@ -29,7 +28,7 @@ export function ProgressSummary({ workout }: { workout: Workout }) {
         />
       </StatTileRow>
       {gainedReps > 0 && (
-        <Card style={styles.gainCard}>
+        <Card style={rowCardStyle}>
           <IconTile icon="arrow-up" tone="success" />
           <AppText variant="label" size={14} style={styles.gainText}>
             {t('result.gain', { count: gainedReps })}
@@ -41,12 +40,5 @@ export function ProgressSummary({ workout }: { workout: Workout }) {
 }
 
 const styles = StyleSheet.create({
-  gainCard: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    borderRadius: radii.smallCard,
-  },
   gainText: { flex: 1 },
 });

@@ -29,7 +29,7 @@ describe('the verdict', () => {
     expect(screen.getByText(summary)).toBeOnTheScreen();
   });
 
-  test('of a workout that ended early is labelled so', async () => {
+  test('of a workout that ended early shows "Ended early"', async () => {
     await endWorkoutEarly();
 
     expect(screen.getByText('Ended early')).toBeOnTheScreen();

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
+import { useContentWidth } from '../../components/screenLayout';
 import { getVerdictAppearance } from '../../components/verdictAppearance';
-import { useIsShortViewport, useViewport } from '../../context/ViewportContext';
+import { useIsShortViewport } from '../../context/ViewportContext';
 import type { Workout } from '../../domain/schemas';
 import { useEntranceProgress } from '../../hooks/useEntranceProgress';
-import { MAX_CONTENT_WIDTH, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { TONES } from '../../theme/palettes';
 import { Confetti } from './Confetti';
 import { VerdictEmblem } from './VerdictEmblem';
@@ -15,7 +16,7 @@ import { useVerdictSummary } from './useVerdictSummary';
 
 export function VerdictHero({ workout }: { workout: Workout }) {
   const { t } = useTranslation();
-  const viewport = useViewport();
+  const contentWidth = useContentWidth();
   const summary = useVerdictSummary(workout);
   const progress = useEntranceProgress({ delayMs: 180, durationMs: 420 });
   const entranceStyle = useAnimatedStyle(() => ({
@@ -28,11 +29,7 @@ export function VerdictHero({ workout }: { workout: Workout }) {
   return (
     <View style={styles.hero}>
       {workout.verdict === 'win' && (
-        <Confetti
-          width={Math.min(viewport.width, MAX_CONTENT_WIDTH) - 2 * spacing.lg}
-          height={emblemSize + verdictSize}
-          originY={emblemSize / 2}
-        />
+        <Confetti width={contentWidth} height={emblemSize + verdictSize} originY={emblemSize / 2} />
       )}
       <VerdictEmblem workout={workout} size={emblemSize} />
       <Animated.View style={[styles.texts, entranceStyle]}>

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TraineeAvatar } from '../../components/Avatar';
-import { PressableCard } from '../../components/Card';
+import { PressableCard, rowCardStyle } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { useAppData } from '../../context/AppDataContext';
 import { convertWeight } from '../../domain/profile';
 import { useTrainee } from '../../hooks/useTrainee';
-import { spacing } from '../../theme/metrics';
 
 export function ProfileCard() {
   const { t } = useTranslation();
@@ -20,7 +19,7 @@ export function ProfileCard() {
     <PressableCard
       testID="settings-profile"
       onPress={() => navigation.navigate('Profile')}
-      style={styles.card}
+      style={rowCardStyle}
     >
       <TraineeAvatar {...trainee} size={56} />
       <View style={styles.texts}>
@@ -39,11 +38,5 @@ export function ProfileCard() {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
   texts: { flex: 1 },
 });

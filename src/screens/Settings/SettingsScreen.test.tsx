@@ -151,7 +151,7 @@ describe('Export CSV', () => {
     });
   });
 
-  test('says so when there are no workouts', async () => {
+  test('shows an error when there are no workouts', async () => {
     await openSettings(buildData());
 
     await pressTestId('settings-export-csv');

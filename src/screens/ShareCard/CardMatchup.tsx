@@ -2,16 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RivalAvatar, TraineeAvatar } from '../../components/Avatar';
 import { ScoreText } from '../../components/ScoreText';
-import { usePalette } from '../../context/ThemeContext';
+import { VERSUS_BADGE_SIZE, VersusBadge } from '../../components/VersusBadge';
 import type { Workout } from '../../domain/schemas';
 import { countCodePoints } from '../../domain/text';
 import type { Trainee } from '../../hooks/useTrainee';
-import { radii } from '../../theme/metrics';
 import { CardText } from './CardText';
 import { useCardUnit } from './cardLayout';
 
 const AVATAR_SIZE = 92;
-const BADGE_SIZE = 42;
 const SCORE_SIZE = 60;
 const MAX_ONE_LINE_NICKNAME_LENGTH = 9;
 
@@ -24,15 +22,9 @@ interface CardMatchupProps {
 /** Matchup in the card's design units. Each line is a row, so the scores stay level. */
 export function CardMatchup({ workout, trainee, onPhotoSettled }: CardMatchupProps) {
   const { t } = useTranslation();
-  const palette = usePalette();
   const unit = useCardUnit();
   const isLongNickname = countCodePoints(trainee.nickname) > MAX_ONE_LINE_NICKNAME_LENGTH;
-  const badgeStyle = {
-    width: BADGE_SIZE * unit,
-    height: BADGE_SIZE * unit,
-    backgroundColor: palette.gold,
-  };
-  const rowStyle = [styles.row, { gap: BADGE_SIZE * unit }];
+  const rowStyle = [styles.row, { gap: VERSUS_BADGE_SIZE * unit }];
   const renderName = (name: string, size: number) => (
     <CardText variant="cardTitle" size={size} align="center" style={styles.name}>
       {name}
@@ -42,7 +34,7 @@ export function CardMatchup({ workout, trainee, onPhotoSettled }: CardMatchupPro
     <View style={styles.column}>
       <ScoreText score={{ rounds, partialReps }} size={SCORE_SIZE * unit} color={color} />
       <CardText size={13} color="textSecondary" aria-hidden style={{ marginTop: -6 * unit }}>
-        {t('share.rounds', { count: rounds })}
+        {t('common.roundsUnit', { count: rounds })}
       </CardText>
     </View>
   );
@@ -52,11 +44,7 @@ export function CardMatchup({ workout, trainee, onPhotoSettled }: CardMatchupPro
         <View style={styles.column}>
           <TraineeAvatar {...trainee} size={AVATAR_SIZE * unit} onPhotoSettled={onPhotoSettled} />
         </View>
-        <View style={[styles.badge, badgeStyle]}>
-          <CardText variant="cardTitle" size={15} color="onGold">
-            {t('common.versus')}
-          </CardText>
-        </View>
+        <VersusBadge size={VERSUS_BADGE_SIZE * unit} />
         <View style={styles.column}>
           <RivalAvatar mode={workout.rivalMode} size={AVATAR_SIZE * unit} />
         </View>
@@ -77,10 +65,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1, minWidth: 0, alignItems: 'center' },
   name: { flex: 1, minWidth: 0 },
-  badge: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    transform: [{ rotate: '-8deg' }],
-  },
 });

@@ -9,12 +9,12 @@ import { PrimaryButton } from '../../components/PrimaryButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useContentWidth } from '../../components/screenLayout';
 import { createStylesHook } from '../../context/ThemeContext';
-import { useViewport } from '../../context/ViewportContext';
 import type { Workout } from '../../domain/schemas';
 import { useTrainee } from '../../hooks/useTrainee';
 import { useWorkout } from '../../hooks/useWorkout';
-import { MAX_CONTENT_WIDTH, radii, spacing } from '../../theme/metrics';
+import { radii, spacing } from '../../theme/metrics';
 import type { RootScreenProps } from '../routes';
 import { ResultCard } from './ResultCard';
 import { IMAGE_WIDTH_PX } from './cardLayout';
@@ -30,8 +30,7 @@ function ShareCardContent({ workout }: { workout: Workout }) {
   const [isPhotoShown, setIsPhotoShown] = useState(true);
   const [isPhotoSettled, setIsPhotoSettled] = useState(false);
   const [hasCalories, setHasCalories] = useState(true);
-  const previewWidth =
-    Math.min(useViewport().width, MAX_CONTENT_WIDTH) - 2 * (spacing.lg + PREVIEW_BORDER_WIDTH);
+  const previewWidth = useContentWidth() - 2 * PREVIEW_BORDER_WIDTH;
 
   const trainee = { nickname, photoUri: isPhotoShown ? photoUri : null };
   const cardProps = { workout, trainee, hasCalories };

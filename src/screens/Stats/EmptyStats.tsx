@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { StartButton } from '../../components/StartButton';
-import { GhostChart } from '../../components/charts/GhostChart';
+import { PlaceholderChart } from '../../components/charts/PlaceholderChart';
 import { spacing } from '../../theme/metrics';
 
 export function EmptyStats() {
@@ -11,7 +11,7 @@ export function EmptyStats() {
   return (
     <>
       <Card style={styles.card}>
-        <GhostChart description={t('stats.empty.chart')} />
+        <PlaceholderChart description={t('stats.empty.chart')} />
         <AppText variant="header" role="heading" align="center">
           {t('stats.empty.title')}
         </AppText>

@@ -13,7 +13,7 @@ interface MetricSwitchProps {
   onChange: (metric: Metric) => void;
 }
 
-/** Chooses what the bars show. Quieter than the SegmentedControl above the chart. */
+/** Chooses what the bars show. */
 export function MetricSwitch({ value, onChange }: MetricSwitchProps) {
   const { t } = useTranslation();
   const styles = useStyles();

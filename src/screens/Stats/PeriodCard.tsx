@@ -74,7 +74,7 @@ export function PeriodCard({ workouts, period, selectedDay, today, onSelectDay }
       >
         <View style={styles.figure}>
           <AppText variant="display" size={32}>
-            {selectedBar?.figure}
+            {selectedBar?.valueText}
           </AppText>
           <AppText color="textSecondary">{selectedBar?.unit}</AppText>
         </View>

@@ -59,7 +59,7 @@ describe('bar chart', () => {
     expect(getFigures()).toHaveTextContent(/^4rounds/);
   });
 
-  test('a period without a workout says so', async () => {
+  test('a period without a workout shows "No workouts"', async () => {
     await openStats();
 
     await pressButton(/^7 Jan 2027/);

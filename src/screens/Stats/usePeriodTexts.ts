@@ -12,7 +12,7 @@ const TITLE_STYLES: Record<Period, DateStyle> = {
   year: 'year',
 };
 
-/** Returns a function that words one period's figures, with `metric` as the main one. */
+/** Returns a function that formats one period's figures, with `metric` as the main one. */
 export function usePeriodTexts(period: Period, metric: Metric) {
   const { t } = useTranslation();
   const { formatDay, formatNumber } = useFormatters();
@@ -35,10 +35,10 @@ export function usePeriodTexts(period: Period, metric: Metric) {
     return {
       title,
       label: getAxisLabel(summary.key),
-      figure: formatNumber(Math.round(summary[metric])),
+      valueText: formatNumber(Math.round(summary[metric])),
       unit:
         metric === 'rounds'
-          ? t('stats.roundsUnit', { count: summary.rounds })
+          ? t('common.roundsUnit', { count: summary.rounds })
           : t('common.calories.estimated'),
       details: workoutCount > 0 ? details : t('stats.noWorkouts'),
       description: `${title}: ${workoutCount > 0 ? `${totals} · ${calories}` : t('stats.noWorkouts')}`,

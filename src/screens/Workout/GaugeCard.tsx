@@ -6,7 +6,7 @@ import {
   GapLine,
   LastRoundLine,
   ProjectionLine,
-  RecordLine,
+  BestSplitLine,
   RepsToWinLine,
   RivalRoundLine,
 } from './GaugeLines';
@@ -34,7 +34,7 @@ export function GaugeCard() {
       </View>
       {hasTracks && <GaugeTracks />}
       <View>
-        {isRacingBest && <RecordLine />}
+        {isRacingBest && <BestSplitLine />}
         {hasDetails && (
           <View style={!areDetailsStacked && styles.row}>
             <LastRoundLine />

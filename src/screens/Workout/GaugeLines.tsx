@@ -13,8 +13,8 @@ import { getRoundDurations } from '../../domain/score';
 import { getElapsedSeconds, summarizeTaps } from '../../domain/session';
 import { formatDuration } from '../../locales/formatters';
 import type { ColorName } from '../../theme/palettes';
-import { formatGap, formatRecordComparison } from './gaugeTexts';
-import { useRecordRoundTimes } from './useRecordRoundTimes';
+import { formatGap, formatSplitComparison } from './gaugeTexts';
+import { useBestRoundTimes } from './useBestRoundTimes';
 import { useSession } from './useSession';
 import { useWorkoutLayout } from './workoutLayout';
 
@@ -75,13 +75,11 @@ export function RepsToWinLine() {
   return <LabelledValue label={t('workout.toWin')} value={t('workout.moreReps', { count })} />;
 }
 
-export function RecordLine() {
+export function BestSplitLine() {
   const { t } = useTranslation();
   const roundTimes = useSession(useShallow(({ taps }) => summarizeTaps(taps).roundTimes));
-  const recordRoundTimes = useRecordRoundTimes();
-  return (
-    <AppText variant="label">{formatRecordComparison(t, roundTimes, recordRoundTimes)}</AppText>
-  );
+  const bestRoundTimes = useBestRoundTimes();
+  return <AppText variant="label">{formatSplitComparison(t, roundTimes, bestRoundTimes)}</AppText>;
 }
 
 export function LastRoundLine() {

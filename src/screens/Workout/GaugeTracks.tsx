@@ -14,9 +14,9 @@ import { useWorkoutLayout } from './workoutLayout';
 
 type Competitor = 'trainee' | 'rival';
 
-const GLIDE_DURATION_MS = 350;
+const ANIMATION_DURATION_MS = 350;
 /** About one dp. A shorter move, such as the rival's in one second, is not animated. */
-const MIN_GLIDE_DISTANCE = 0.003;
+const MIN_ANIMATED_DISTANCE = 0.003;
 
 function getPosition(session: Session | null, competitor: Competitor): number {
   if (!session) return 0;
@@ -34,9 +34,9 @@ function useMarkerPosition(competitor: Competitor) {
     return store.subscribe(({ session }) => {
       const nextTarget = getPosition(session, competitor);
       if (!session || nextTarget === target) return;
-      const isGlide = Math.abs(nextTarget - target) >= MIN_GLIDE_DISTANCE;
+      const isAnimated = Math.abs(nextTarget - target) >= MIN_ANIMATED_DISTANCE;
       target = nextTarget;
-      position.set(isGlide ? withTiming(target, { duration: GLIDE_DURATION_MS }) : target);
+      position.set(isAnimated ? withTiming(target, { duration: ANIMATION_DURATION_MS }) : target);
     });
   }, [competitor, position, store]);
   return position;

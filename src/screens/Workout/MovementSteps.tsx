@@ -19,7 +19,7 @@ interface StepProps {
   status: 'done' | 'next' | 'upcoming';
 }
 
-function StepFace({ movement, status }: StepProps) {
+function StepContent({ movement, status }: StepProps) {
   const { t } = useTranslation();
   const { isCompact, zoom } = useWorkoutLayout();
   const color = status === 'next' ? 'text' : 'textSecondary';
@@ -44,7 +44,7 @@ function StepFace({ movement, status }: StepProps) {
 const InactiveStep = memo(function InactiveStep(stepProps: StepProps) {
   return (
     <View aria-hidden style={useStyles().step}>
-      <StepFace {...stepProps} />
+      <StepContent {...stepProps} />
     </View>
   );
 });
@@ -53,12 +53,12 @@ function useNextMovementIndex(): number {
   return useSession((session) => summarizeTaps(session.taps).movementIndex);
 }
 
-function NextStepFace() {
+function NextStepContent() {
   const movement = MOVEMENTS[useNextMovementIndex()];
-  return movement && <StepFace movement={movement} status="next" />;
+  return movement && <StepContent movement={movement} status="next" />;
 }
 
-/** One button serves every movement, so a tap moves it over the next cell and renders only its face. */
+/** One button serves every movement, so a tap moves it over the next cell and renders only its content. */
 const NextStep = memo(function NextStep() {
   const styles = useStyles();
   const { logTap } = useAppActions();
@@ -71,7 +71,7 @@ const NextStep = memo(function NextStep() {
       onPress={() => logTap('movement')}
       style={[styles.step, styles.nextStep]}
     >
-      <NextStepFace />
+      <NextStepContent />
     </PressableScale>
   );
 });

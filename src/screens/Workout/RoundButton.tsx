@@ -47,7 +47,7 @@ function PausedPanel({ size }: { size: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View accessible style={[StyleSheet.absoluteFill, styles.face, styles.pausedPanel]}>
+    <View accessible style={[StyleSheet.absoluteFill, styles.content, styles.pausedPanel]}>
       <View style={styles.pausedTitle}>
         <Icon name="pause" size={size * 0.36} color="rivalText" />
         <AppText variant="title" size={Math.max(20, size * 0.28)} maxScale={1} color="rivalText">
@@ -77,7 +77,7 @@ export function RoundButton() {
         disabled={isPaused}
         pressRetentionOffset={PRESS_RETENTION_OFFSET}
         onPress={() => logTap('round')}
-        style={[StyleSheet.absoluteFill, styles.face]}
+        style={[StyleSheet.absoluteFill, styles.content]}
       >
         {!isPaused && (
           <>
@@ -101,7 +101,7 @@ export function RoundButton() {
 
 const useStyles = createStylesHook((palette) => ({
   container: { flex: 1 },
-  face: {
+  content: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

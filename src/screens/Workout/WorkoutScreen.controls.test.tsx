@@ -45,7 +45,7 @@ test('taps that arrive before a render all count', async () => {
   expectScore('13');
 });
 
-test('Undo of +Round brings the partial reps back', async () => {
+test('Undo of +Round restores the partial reps', async () => {
   await launchWorkout({ elapsedSec: 60, movementCount: 2 });
   await pressTestId('workout-add-round');
 

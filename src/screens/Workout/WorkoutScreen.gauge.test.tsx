@@ -63,7 +63,7 @@ describe('against the personal best', () => {
     expectGaugeText('Round 1: 12 s ahead of your best');
   });
 
-  test('says so when no record is left', async () => {
+  test('shows "No best yet" when no completed workout is left', async () => {
     const rival = { beastBeaten: true, mode: 'best', targetRounds: null } as const;
     await launchWorkout({ data: buildData({ rival }) });
 
@@ -119,7 +119,7 @@ describe('clutch', () => {
   test('a winning score needs no more reps', async () => {
     await launchWorkout({ elapsedSec: 1150, roundTimes: buildRoundTimes(13, 88) });
 
-    expectGaugeText('Rival passed');
+    expectGaugeText('Rival beaten');
   });
 
   test('Pause stops the clock', async () => {

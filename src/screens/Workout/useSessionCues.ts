@@ -8,8 +8,8 @@ import type { Session } from '../../domain/schemas';
 import { isClutch, summarizeTaps } from '../../domain/session';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useScoreLabel } from '../../hooks/useScoreLabel';
-import { formatGap, formatRecordComparison } from './gaugeTexts';
-import { useRecordRoundTimes } from './useRecordRoundTimes';
+import { formatGap, formatSplitComparison } from './gaugeTexts';
+import { useBestRoundTimes } from './useBestRoundTimes';
 
 /**
  * Plays the session's sounds, haptics and announcements. It subscribes to the store because the
@@ -21,13 +21,13 @@ export function useSessionCues(): void {
   const { accessibility, clock, sound } = useServices();
   const feedback = useFeedback();
   const getScoreLabel = useScoreLabel();
-  const recordRoundTimes = useRecordRoundTimes();
+  const bestRoundTimes = useBestRoundTimes();
 
   function announceRound(session: Session) {
     const summary = summarizeTaps(session.taps);
     const sentences = [getScoreLabel(summary), formatGap(t, getSessionGap(session))];
-    if (session.rivalMode === 'best' && recordRoundTimes) {
-      sentences.push(formatRecordComparison(t, summary.roundTimes, recordRoundTimes));
+    if (session.rivalMode === 'best' && bestRoundTimes) {
+      sentences.push(formatSplitComparison(t, summary.roundTimes, bestRoundTimes));
     }
     accessibility.announce(sentences.join('. '));
   }

@@ -12,7 +12,7 @@ const TIMER_WIDTH_EM = 4 * TIMER_DIGIT_EM + TIMER_COLON_EM;
 const TIMER_HEIGHT_EM = 0.9;
 const TIMER_WIDTH_SHARE = 0.88;
 
-/** How far a wet hand can slide off a logging button and still complete the press. */
+/** The distance in dp that a touch can leave a logging button without cancelling the press. */
 export const PRESS_RETENTION_OFFSET = 96;
 
 /** The share of a landscape screen that the header, the timer and the gauge take. */

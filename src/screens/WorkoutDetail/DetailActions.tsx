@@ -30,7 +30,7 @@ export function DetailActions({ workout, onDeleted }: { workout: Workout; onDele
     <View style={styles.actions}>
       <Button
         icon="create-outline"
-        label={t('detail.adjustScore')}
+        label={t('adjust.title')}
         onPress={() => setOverlay('adjustScore')}
       />
       <Button

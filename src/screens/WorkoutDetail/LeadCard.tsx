@@ -3,8 +3,9 @@ import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { LeadChart } from '../../components/charts/LeadChart';
 import { Legend, SeriesLegendItem } from '../../components/charts/Legend';
+import { roundLead } from '../../domain/gauge';
 import type { Workout } from '../../domain/schemas';
-import { getFinalLead, getLeadCurve, getRecordLeadCurve } from '../../domain/splits';
+import { getFinalLead, getLeadCurve, getBestLeadCurve } from '../../domain/splits';
 import { useScoreLabel } from '../../hooks/useScoreLabel';
 import { formatScore } from '../../locales/formatters';
 
@@ -18,9 +19,8 @@ export function LeadCard({ workout, bestWorkout }: LeadCardProps) {
   const { t } = useTranslation();
   const getScoreLabel = useScoreLabel();
   const formatLead = (leadRounds: number) => {
-    const rounds = Math.abs(leadRounds).toFixed(1);
-    if (Number(rounds) === 0) return t('detail.lead.level');
-    return t(leadRounds > 0 ? 'detail.lead.ahead' : 'detail.lead.behind', { rounds });
+    const { standing, rounds } = roundLead(leadRounds);
+    return t(`detail.lead.${standing}`, { rounds: rounds.toFixed(1) });
   };
   const curve = getLeadCurve(workout);
   const leads = curve.map((point) => point.leadRounds);
@@ -39,7 +39,7 @@ export function LeadCard({ workout, bestWorkout }: LeadCardProps) {
       <CardHeader title={t('detail.lead.title')} />
       <LeadChart
         curve={curve}
-        bestCurve={bestWorkout && getRecordLeadCurve(bestWorkout, workout.rivalRounds)}
+        bestCurve={bestWorkout && getBestLeadCurve(bestWorkout, workout.rivalRounds)}
         description={description.join(' ')}
       />
       <Legend>

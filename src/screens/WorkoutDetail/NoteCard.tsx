@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { PressableCard } from '../../components/Card';
+import { PressableCard, rowCardStyle } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import type { Workout } from '../../domain/schemas';
-import { radii, spacing } from '../../theme/metrics';
 import { NoteSheet } from './NoteSheet';
 
 export function NoteCard({ workout }: { workout: Workout }) {
@@ -18,7 +17,7 @@ export function NoteCard({ workout }: { workout: Workout }) {
       <PressableCard
         aria-label={hasNote ? t('detail.note.edit', { note }) : t('detail.note.add')}
         onPress={() => setIsEditing(true)}
-        style={styles.card}
+        style={rowCardStyle}
       >
         <Icon name="document-text-outline" color="accentText" />
         <View style={styles.text}>
@@ -34,13 +33,5 @@ export function NoteCard({ workout }: { workout: Workout }) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    borderRadius: radii.smallCard,
-  },
   text: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useAppActions } from '../../context/AppDataContext';
@@ -37,17 +37,7 @@ export function NoteSheet({ workout, onDismiss }: { workout: Workout; onDismiss:
 
   // The dialog replaces the sheet, since screen readers support one modal view at a time.
   if (isDiscardDialogOpen) {
-    return (
-      <Dialog
-        title={t('detail.note.discard.title')}
-        message={t('detail.note.discard.message')}
-        confirmLabel={t('detail.note.discard.confirm')}
-        cancelLabel={t('detail.note.discard.cancel')}
-        isDestructive
-        onConfirm={onDismiss}
-        onDismiss={resumeEditing}
-      />
-    );
+    return <DiscardChangesDialog onDiscard={onDismiss} onDismiss={resumeEditing} />;
   }
   return (
     <Sheet

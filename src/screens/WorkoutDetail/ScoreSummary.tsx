@@ -15,7 +15,7 @@ export function ScoreSummary({ workout, isBest }: { workout: Workout; isBest: bo
   const { startedAt, completed, adjusted = false, pausedSec = 0 } = workout;
   const wasPaused = pausedSec > 0;
   const caption = [
-    t('stats.roundsUnit', { count: workout.rounds }),
+    t('common.roundsUnit', { count: workout.rounds }),
     t(`common.versusRival.${workout.rivalMode}`),
     workout.rivalRounds,
   ];

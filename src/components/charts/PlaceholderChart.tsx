@@ -1,8 +1,9 @@
 import { Rect } from 'react-native-svg';
 import { usePalette } from '../../context/ThemeContext';
 import { ChartCanvas } from './ChartCanvas';
-import { GridLines, useValueAxis } from './ValueAxis';
+import { GridLines } from './GridLines';
 import { useChartLayout } from './useChartLayout';
+import { useValueAxis } from './useValueAxis';
 
 const PLOT_HEIGHT = 124;
 /** Decorative heights, which are not data. */
@@ -10,7 +11,7 @@ const BAR_HEIGHTS = [3, 5, 4.5, 8, 7, 11, 14];
 const BAR_WIDTH_RATIO = 0.62;
 
 /** The outline of a bar chart, shown until there is a workout. */
-export function GhostChart({ description }: { description: string }) {
+export function PlaceholderChart({ description }: { description: string }) {
   const palette = usePalette();
   const { width, plotLeft } = useChartLayout();
   const axis = useValueAxis([0, ...BAR_HEIGHTS], PLOT_HEIGHT);

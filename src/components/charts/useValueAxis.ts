@@ -1,7 +1,5 @@
-import { Path } from 'react-native-svg';
-import { usePalette } from '../../context/ThemeContext';
 import type { ChartLabelProps } from './ChartLabel';
-import { createScale, getAxisTicks, getLinePath, type Scale } from './scale';
+import { createScale, getAxisTicks, type Scale } from './scale';
 import { useChartLayout } from './useChartLayout';
 
 const LABEL_GAP = 5;
@@ -39,15 +37,4 @@ export function useValueAxis(
     bottomLabelY: plotBottom + LABEL_GAP * 1.5 + labelHeight / 2,
     height: plotBottom + LABEL_GAP * 1.5 + labelHeight,
   };
-}
-
-export function GridLines({ axis }: { axis: ValueAxis }) {
-  const { plotLeft, plotRight } = useChartLayout();
-  const lines = axis.ticks.map(axis.scaleY).map((y) =>
-    getLinePath([
-      { x: plotLeft, y },
-      { x: plotRight, y },
-    ]),
-  );
-  return <Path d={lines.join('')} stroke={usePalette().divider} strokeWidth={1} />;
 }
