@@ -34,7 +34,7 @@ export function toLocalTimestamp(epochMs: number): string {
 }
 
 /** A timestamp with an offset keeps its own local time; one in UTC is read in the phone's zone. */
-function applyLocalOffset(timestamp: string): string {
+export function applyLocalOffset(timestamp: string): string {
   return timestamp.endsWith('Z') ? toLocalTimestamp(Date.parse(timestamp)) : timestamp;
 }
 

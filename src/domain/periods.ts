@@ -9,8 +9,9 @@ export type PeriodKey = string;
 const PERIOD_KEY_LENGTHS: Record<Period, number> = { day: 10, month: 7, year: 4 };
 const MONTHS_PER_YEAR = 12;
 
-export function getPeriodKey(day: DayKey, period: Period): PeriodKey {
-  return day.slice(0, PERIOD_KEY_LENGTHS[period]);
+/** `localDate` is a day, or a timestamp in local time. */
+export function getPeriodKey(localDate: string, period: Period): PeriodKey {
+  return localDate.slice(0, PERIOD_KEY_LENGTHS[period]);
 }
 
 /** Consecutive periods differ by 1. */

@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import sortedIndexBy from 'lodash/sortedIndexBy';
 import sumBy from 'lodash/sumBy';
-import { addDays, type DayKey, getDayKey } from './dates';
+import { addDays, applyLocalOffset, type DayKey } from './dates';
 import { getFirstDay, getLastDay, getPeriodKey, type Period, type PeriodKey } from './periods';
 import type { Workout } from './schemas';
 import { findBestWorkout } from './score';
@@ -26,7 +26,7 @@ const getRounds = (workout: Workout) => workout.rounds;
 const getCalories = (workout: Workout) => workout.calories;
 
 function groupByPeriodKey(workouts: readonly Workout[], period: Period) {
-  return groupBy(workouts, ({ startedAt }) => getPeriodKey(getDayKey(startedAt), period));
+  return groupBy(workouts, ({ startedAt }) => getPeriodKey(applyLocalOffset(startedAt), period));
 }
 
 function summarizePeriod(key: PeriodKey, workouts: Workout[] = []): PeriodSummary {

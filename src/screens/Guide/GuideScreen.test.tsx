@@ -60,14 +60,17 @@ test.each([
   ['a flick left', -30, -1500, 3],
   ['a long swipe right', 300, 0, 1],
   ['a short drag', -30, 0, 2],
-])('from movement 2, %s leads to the matching page', async (_name, distance, velocity, expected) => {
-  await launchApp();
-  await pressTestId('guide-next');
+])(
+  'from movement 2, %s leads to the matching page',
+  async (_name, distance, velocity, expected) => {
+    await launchApp();
+    await pressTestId('guide-next');
 
-  await swipePager(distance, velocity);
+    await swipePager(distance, velocity);
 
-  expect(screen.getByText(`Movement ${expected} of 3`)).toBeOnTheScreen();
-});
+    expect(screen.getByText(`Movement ${expected} of 3`)).toBeOnTheScreen();
+  },
+);
 
 test('a swipe stops at the first page', async () => {
   await launchApp();
