@@ -2,7 +2,6 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useIsPastFirstFrame } from '../../components/Deferred';
 import { DeleteWorkoutDialog } from '../../components/DeleteWorkoutDialog';
 import { contentColumnStyle, useBottomPadding } from '../../components/screenLayout';
 import type { Workout } from '../../domain/schemas';
@@ -36,7 +35,6 @@ export function HistoryList({ workouts }: { workouts: readonly Workout[] }) {
   const [workoutToDelete, setWorkoutToDelete] = useState<Workout | null>(null);
   const listRef = useRef<FlatList<HistoryItem>>(null);
   const swipedRowRef = useRef<SwipeableMethods | null>(null);
-  const isPastFirstFrame = useIsPastFirstFrame();
   useScrollToTop(listRef);
 
   /** At most one row is open: this closes the previous one. */
@@ -65,13 +63,12 @@ export function HistoryList({ workouts }: { workouts: readonly Workout[] }) {
       ) : (
         <HistoryRow
           workout={item}
-          isSwipeable={isPastFirstFrame}
           onOpen={openWorkout}
           onDelete={requestDeletion}
           onSwipeStart={setSwipedRow}
         />
       ),
-    [isPastFirstFrame, openWorkout, requestDeletion, setSwipedRow],
+    [openWorkout, requestDeletion, setSwipedRow],
   );
 
   return (

@@ -14,8 +14,6 @@ import { WorkoutCard } from './WorkoutCard';
 
 interface HistoryRowProps {
   workout: Workout;
-  /** False in the list's first frame: the swipe handling costs more to mount than the card. */
-  isSwipeable: boolean;
   onOpen: (workout: Workout) => void;
   onDelete: (workout: Workout) => void;
   onSwipeStart: (row: SwipeableMethods | null) => void;
@@ -24,7 +22,6 @@ interface HistoryRowProps {
 /** A workout that opens on a tap and reveals Delete on a swipe to the left. */
 export const HistoryRow = memo(function HistoryRow({
   workout,
-  isSwipeable,
   onOpen,
   onDelete,
   onSwipeStart,
@@ -63,19 +60,6 @@ export const HistoryRow = memo(function HistoryRow({
     </View>
   );
 
-  const card = (
-    <WorkoutCard
-      workout={workout}
-      onStartShouldSetResponderCapture={handleTouchStart}
-      onPress={handlePress}
-      accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-      onAccessibilityAction={({ nativeEvent }) => {
-        if (nativeEvent.actionName === 'delete') onDelete(workout);
-      }}
-    />
-  );
-  if (!isSwipeable) return <View style={styles.container}>{card}</View>;
-
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
@@ -86,7 +70,15 @@ export const HistoryRow = memo(function HistoryRow({
       onSwipeableClose={() => setIsRevealed(false)}
       containerStyle={styles.container}
     >
-      {card}
+      <WorkoutCard
+        workout={workout}
+        onStartShouldSetResponderCapture={handleTouchStart}
+        onPress={handlePress}
+        accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+        onAccessibilityAction={({ nativeEvent }) => {
+          if (nativeEvent.actionName === 'delete') onDelete(workout);
+        }}
+      />
     </ReanimatedSwipeable>
   );
 });
