@@ -1,3 +1,4 @@
+import { toJpegDataUri } from '../../src/domain/photo';
 import { createPhotoPickerService, type PhotoPickerService } from '../../src/services/photoPicker';
 import type { PhotoStoreService } from '../../src/services/photoStore';
 import { createRandomId } from '../../src/services/randomId';
@@ -23,7 +24,7 @@ export const browserPhotoStore: PhotoStoreService = {
     localStorage.setItem(PHOTO_KEY_PREFIX + fileName, base64);
     return fileName;
   },
-  getPhotoUri: (fileName) => `data:image/jpeg;base64,${readPhoto(fileName) ?? ''}`,
+  getPhotoUri: (fileName) => toJpegDataUri(readPhoto(fileName) ?? ''),
   readPhoto: async (fileName) => readPhoto(fileName),
   deletePhotosExcept: async (fileName) => {
     for (const key of Object.keys(localStorage)) {

@@ -4,6 +4,7 @@ import { findUnlock } from '../domain/achievements';
 import type { AppData } from '../domain/appData';
 import { BEAST_ROUNDS, MAX_WORKOUT_COUNT } from '../domain/constants';
 import { applyEarnedUnlocks, sortWorkouts } from '../domain/history';
+import { toJpegDataUri } from '../domain/photo';
 import type { Workout } from '../domain/schemas';
 import { calculateVerdict } from '../domain/score';
 import {
@@ -43,7 +44,7 @@ export function serializeBackup(
   photoBase64: string | null,
   exportedAt: string,
 ): string {
-  const photoUri = photoBase64 === null ? null : `data:image/jpeg;base64,${photoBase64}`;
+  const photoUri = photoBase64 === null ? null : toJpegDataUri(photoBase64);
   return JSON.stringify({
     schemaVersion: BACKUP_SCHEMA_VERSION,
     exportedAt,

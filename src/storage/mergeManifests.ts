@@ -45,7 +45,7 @@ function applyManifest(data: AppData, manifest: ManifestFields): AppData {
   };
 }
 
-/** Everything but the workouts, from `manifests`, which is oldest first. */
+/** Everything but the workouts. Each of `manifests` is applied over those before it. */
 export function mergeManifests(manifests: readonly ManifestFields[]): AppData {
   return manifests.reduce(applyManifest, INITIAL_DATA);
 }

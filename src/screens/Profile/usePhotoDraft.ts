@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
+import { toJpegDataUri } from '../../domain/photo';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useTrainee } from '../../hooks/useTrainee';
 import { runBestEffort } from '../../services/bestEffort';
@@ -35,7 +36,7 @@ export function usePhotoDraft() {
     runBestEffort(photoPicker.getPendingPhoto().then((result) => resumePick(result)));
   }, [photoPicker]);
 
-  const draftUri = base64 ? `data:image/jpeg;base64,${base64}` : null;
+  const draftUri = base64 ? toJpegDataUri(base64) : null;
   return {
     base64,
     uri: base64 === undefined ? savedUri : draftUri,

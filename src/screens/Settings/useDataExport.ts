@@ -11,7 +11,7 @@ import { serializeCsv } from '../../storage/csv';
 type ExportKind = 'backup' | 'csv';
 
 /** Resolves to the reason why nothing was shared, or to null once the share sheet has closed. */
-type ShareFile = (exportedAt: string, fileSuffix: string) => Promise<string | null>;
+type ShareFile = (fileSuffix: string, exportedAt: string) => Promise<string | null>;
 
 /** Shares a backup or a CSV file, one at a time. */
 export function useDataExport() {
@@ -23,7 +23,7 @@ export function useDataExport() {
   const [incompleteExport, setIncompleteExport] = useState<ExportKind | null>(null);
   const [failure, setFailure] = useState<{ kind: ExportKind; message: string } | null>(null);
 
-  const shareBackup: ShareFile = async (exportedAt, fileSuffix) => {
+  const shareBackup: ShareFile = async (fileSuffix, exportedAt) => {
     const { data, hasReadError } = store.getState();
     const photoName = data.profile?.photoUri;
     const photoBase64 = photoName ? await photoStore.readPhoto(photoName) : null;
@@ -39,7 +39,7 @@ export function useDataExport() {
     return null;
   };
 
-  const shareCsv: ShareFile = async (_exportedAt, fileSuffix) => {
+  const shareCsv: ShareFile = async (fileSuffix) => {
     const { workouts, settings } = store.getState().data;
     if (workouts.length === 0) return t('settings.csv.noWorkouts');
     await sharing.shareText({
@@ -55,7 +55,7 @@ export function useDataExport() {
     const exportedAt = toLocalTimestamp(clock.now());
     // An incomplete file must not replace a complete one of the same day.
     const fileSuffix = getDayKey(exportedAt) + (store.getState().hasReadError ? '-incomplete' : '');
-    return (kind === 'backup' ? shareBackup : shareCsv)(exportedAt, fileSuffix);
+    return (kind === 'backup' ? shareBackup : shareCsv)(fileSuffix, exportedAt);
   }
 
   function startExport(kind: ExportKind) {
